@@ -1,0 +1,44 @@
+import { refuse } from '../refusal.js';
+import { Change } from './change.js';
+import { conclude } from './closing.js';
+import { headerCommands } from './commands/header.js';
+import { kitchenCommands } from './commands/kitchen.js';
+import { lineCommands } from './commands/lines.js';
+import { paymentCommands } from './commands/payments.js';
+import { refundCommands } from './commands/refunds.js';
+import { transferCommands } from './commands/transfers.js';
+import { voidCommands } from './commands/voids.js';
+import { COMMAND_VERSION } from './model.js';
+
+const HANDLERS = new Map(
+  [
+    headerCommands,
+    lineCommands,
+    kitchenCommands,
+    transferCommands,
+    paymentCommands,
+    refundCommands,
+    voidCommands,
+  ].flatMap(Object.entries),
+);
+
+export const isOrderCommand = (type) => HANDLERS.has(type);
+
+/**
+ * Applies one command, in the same way on a terminal and on the server.
+ * Returns new copies of the orders it changed and the effects to store, or throws a Refusal.
+ */
+export function applyCommand(getOrder, command) {
+  const handler = HANDLERS.get(command.type);
+  if (!handler || command.v !== COMMAND_VERSION) {
+    refuse('command_unknown', `There is no command ${command.type} of version ${command.v}.`);
+  }
+  const change = new Change(getOrder, command);
+  const order = command.type === 'order.open' ? null : change.current(command.orderId);
+  handler(change, order, command.data ?? {});
+  for (const draft of change.drafts.values()) {
+    if (command.usesReference && draft.reference) draft.usesReference = true;
+    conclude(change, draft);
+  }
+  return change.result();
+}
