@@ -8,6 +8,7 @@ function applyTo(draft, fallback, command, touched) {
   if (!command.orderId) return NO_CHANGE;
   touched.add(command.orderId);
   const result = applyCommand((id) => {
+    if (!id) return undefined;
     touched.add(id);
     return draft.get(id) ?? fallback(id);
   }, command);

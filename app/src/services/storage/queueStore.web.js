@@ -11,10 +11,10 @@ function openDatabase() {
 }
 
 // idb-keyval's own store leaves durability relaxed, which reports a write before it is on disk.
-async function durableStore(mode, use) {
+async function durableStore(mode, operate) {
   try {
     const database = await (opening ??= openDatabase());
-    return await use(database.transaction(STORE, mode, { durability: 'strict' }).objectStore(STORE));
+    return await operate(database.transaction(STORE, mode, { durability: 'strict' }).objectStore(STORE));
   } catch (error) {
     opening = null;
     throw error;
