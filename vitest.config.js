@@ -22,7 +22,13 @@ export default defineConfig({
         globalSetup: 'scripts/vitest/postgresGlobalSetup.js',
         setupFiles: 'scripts/vitest/postgresWorkerSetup.js',
       }),
-      project({ name: 'e2e', include: ['e2e/*.test.js'], testTimeout: 180_000, hookTimeout: 180_000 }),
+      project({
+        name: 'e2e',
+        globalSetup: 'scripts/vitest/e2eGlobalSetup.js',
+        include: ['e2e/*.test.js'],
+        testTimeout: 180_000,
+        hookTimeout: 180_000,
+      }),
     ],
   },
 });
