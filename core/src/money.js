@@ -80,6 +80,8 @@ export function parseDecimal(text, maxDecimals = 10) {
   for (const { pattern, unless } of SPELLINGS) {
     const [matched, units, decimals = ''] = pattern.exec(typed) ?? [];
     if (!matched || unless?.test(typed)) continue;
+    // "1.000" where three places are too many may just as well be a thousand.
+    if (decimals.length === 3 && maxDecimals < 3 && /^[1-9]\d{0,2}$/.test(units)) continue;
     const value = Big(`${units.replace(/\D/g, '') || 0}.${decimals || 0}`);
     if (value.round(maxDecimals).eq(value)) readings.add(value.toFixed());
   }

@@ -17,7 +17,7 @@ export function setDetails(change, order, details) {
 
 /** A new order for the same guest, for lines that leave `order` or can no longer join it. */
 export function createSibling(change, order, id, details = {}) {
-  const reference = order.reference && `${order.reference}.${order.version}`;
+  const reference = change.command.data.reference ?? (order.reference && `${order.reference}+`);
   const sibling = change.create(id, { ...order, reference, externalRef: null, integrationId: null });
   setDetails(change, sibling, { ...order, billRequested: false, ...details });
   sibling.splitFrom = order.id;

@@ -115,7 +115,12 @@ export const QUEUED_ORDER_COMMANDS = {
   'order.close': z.object({ sendLineIds: lineIds.optional() }),
   'order.handOver': z.object({ lineIds: lineIds.optional() }),
   'order.merge': z.object({ fromOrderId: field.id }),
-  'order.split': z.object({ toOrderId: field.id, lines: lineParts, details: details.optional() }),
+  'order.split': z.object({
+    toOrderId: field.id,
+    reference: field.optionalText(24),
+    lines: lineParts,
+    details: details.optional(),
+  }),
   'line.add': z.object({ lines: z.array(line).min(1).max(MAX_LINES, 'too_many_lines') }),
   'line.edit': z.object({
     lineId: partId,

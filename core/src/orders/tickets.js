@@ -1,7 +1,7 @@
 import { unsentLines } from './model.js';
 
 function issueTickets(change, order, lines, kind) {
-  const { id, at, canPrint } = change.command;
+  const { id, at, canPrint, resent } = change.command;
   for (const station of new Set(lines.flatMap((line) => line.station ?? []))) {
     const ticket = {
       id: `${id}-${change.ticketCount++}`,
@@ -10,7 +10,8 @@ function issueTickets(change, order, lines, kind) {
       lineIds: lines.filter((line) => line.station === station).map((line) => line.id),
       sentAt: at,
       printBy: canPrint ? change.terminalId : null,
-      printedAt: null,
+      // A command resent after a restore reached the kitchen the first time.
+      printedAt: resent ? at : null,
       acknowledgedAt: null,
     };
     order.tickets.push(ticket);

@@ -8,7 +8,7 @@ export const FOREVER_MS = Number.MAX_SAFE_INTEGER;
 
 /** What staff call the order: "#42", or the terminal's reference if that went to the kitchen or the guest. */
 export const orderLabel = ({ number, reference, usesReference }) =>
-  number === null || usesReference ? reference : `#${number}`;
+  number === null || usesReference ? (reference ?? '#…') : `#${number}`;
 
 function onBoardUntilMs(order) {
   if (order.pendingAmount > 0 || !isClosed(order)) return FOREVER_MS;
