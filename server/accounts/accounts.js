@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { refuse, refuseField } from '@cloud-pos/core/refusal';
+import { hashPassword, passwordMatches } from '../auth/secrets.js';
+import { issueToken, revokeTokens } from '../auth/tokens.js';
+import { acrossAccounts, db, inAccount, lock, transaction } from '../db/index.js';
+import { now } from '../runtime.js';
+
+const accountQuery = () => db().selectFrom('accounts').selectAll();
+
+export const currentAccount = () => accountQuery().executeTakeFirstOrThrow();
+
+/** Serialises an account's rare writes, such as pairing and menu edits. Take it before any branch lock. */
+export const lockAccount = () => lock(accountQuery()).executeTakeFirstOrThrow();
+
+export const findAccountByEmail = (email) =>
+  acrossAccounts(() => accountQuery().where('email', '=', email).executeTakeFirst());
+
+async function ownerToken({ ownerStaffId }) {
+  const { token } = await issueToken({ kind: 'owner', staffId: ownerStaffId });
+  return { token };
+}
+
+async function insertAccount(account) {
+  const inserted = await db()
+    .insertInto('accounts')
+    .values(account)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) refuseField('email', 'email_taken', 'An account with this email exists. Sign in instead.');
+  await db()
+    .insertInto('staff')
+    .values({
+      id: account.ownerStaffId,
+      name: 'Owner',
+      role: 'admin',
+      branchIds: '[]',
+      search: 'owner',
+      sortKey: 'owner',
+      requestHash: '',
+      createdAt: now(),
+      updatedAt: now(),
+    })
+    .execute();
+  return ownerToken(account);
+}
+
+export async function signUp({ businessName, email, password }) {
+  const account = {
+    id: randomUUID(),
+    name: businessName ?? '',
+    plan: 'starter',
+    email,
+    passwordHash: await hashPassword(password),
+    ownerStaffId: randomUUID(),
+    createdAt: now(),
+  };
+  return inAccount(account.id, () => transaction(() => insertAccount(account)));
+}
+
+export async function logIn({ email, password }) {
+  const account = await findAccountByEmail(email);
+  if (!account || !(await passwordMatches(account.passwordHash, password))) {
+    refuse('login_wrong', 'The email or the password is wrong.');
+  }
+  return inAccount(account.id, () => ownerToken(account));
+}
+
+/** Signs out every device that used the old password, and returns a new token. */
+export async function setPassword(password) {
+  const passwordHash = await hashPassword(password);
+  return transaction(async () => {
+    const account = await db()
+      .updateTable('accounts')
+      .set({ passwordHash })
+      .returningAll()
+      .executeTakeFirst();
+    await revokeTokens({ kind: 'owner' });
+    return ownerToken(account);
+  });
+}
+
+export async function changePassword({ currentPassword, newPassword }) {
+  if (!(await passwordMatches((await currentAccount()).passwordHash, currentPassword))) {
+    refuseField('currentPassword', 'password_wrong', 'The current password is wrong.');
+  }
+  return setPassword(newPassword);
+}
+
+export const setPlan = (plan) => db().updateTable('accounts').set({ plan }).execute();

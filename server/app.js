@@ -1,0 +1,104 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { version } from './config.js';
+import { migrate } from './db/migrate.js';
+import { openDatabase } from './db/open.js';
+import { errorHandler, invalidInput } from './http/errors.js';
+import { MAX_BODY_BYTES, refuseDeepBodies } from './http/limits.js';
+import { guardRoutes } from './http/rules.js';
+import { serveWebApp } from './http/webApp.js';
+import { createJobRunner } from './jobs/runner.js';
+import { withRuntime } from './runtime.js';
+import { importFromSubjects } from './subjects.js';
+
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    directives: {
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      fontSrc: ["'self'", 'data:'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      mediaSrc: ["'self'", 'data:', 'blob:'],
+      workerSrc: ["'self'", 'blob:'],
+      // The print bridge may be at any address in the shop, and a kitchen screen may be on plain HTTP.
+      connectSrc: ['*', 'data:', 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+};
+
+const OPENAPI = {
+  openapi: '3.1.0',
+  info: { title: 'Cloud POS', version },
+  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+const validatorCompiler =
+  ({ schema }) =>
+  (input) => {
+    const { data, error } = schema.safeParse(input ?? undefined);
+    return error ? { error: invalidInput(error) } : { value: data };
+  };
+
+// A database error's other properties can quote the row that failed.
+const serializeError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
+
+async function registerSubjects(app, subjects) {
+  app.addHook('onRoute', guardRoutes(app.runtime));
+  app.addHook('preValidation', refuseDeepBodies);
+  for (const { subject, routes } of subjects) {
+    app.register(async (scope) => {
+      scope.addHook('onRoute', (route) => {
+        route.schema.tags ??= [subject];
+      });
+      await app.run(() => routes(scope));
+    });
+  }
+}
+
+/** Opens and migrates the database and returns the Fastify server, not yet listening and with jobs stopped. */
+export async function buildServer({ config, clock = Date, logStream }) {
+  const app = Fastify({
+    logger: { level: config.logLevel, stream: logStream, serializers: { err: serializeError } },
+    logController: new LogController({ disableRequestLogging: true }),
+    exposeHeadRoutes: false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: (_address, hop) => hop < config.trustedProxies,
+    frameworkErrors: errorHandler({}),
+  });
+  const [database, subjects] = await Promise.all([openDatabase(config), importFromSubjects('routes.js')]);
+  const runtime = { config, clock, database, log: app.log };
+  app.decorate('runtime', runtime);
+  app.decorate('run', (work, accountId) => withRuntime(runtime, work, accountId));
+  app.decorate('jobs', await createJobRunner(runtime));
+  app.decorateRequest('caller', null);
+  app.addHook('onClose', async () => {
+    await app.jobs.stop();
+    await database.close();
+  });
+
+  try {
+    await app.run(migrate);
+    app.setValidatorCompiler(validatorCompiler);
+    // Response schemas document a route; they do not filter its answer.
+    app.setSerializerCompiler(() => JSON.stringify);
+    app.setErrorHandler(errorHandler(Object.assign({}, ...subjects.map(({ statuses }) => statuses))));
+    await app.register(helmet, SECURITY_HEADERS);
+    // Any origin may call: requests carry a bearer token, and no cookie is ever set.
+    await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+    await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+    await serveWebApp(app, config);
+    await app.register((api) => registerSubjects(api, subjects));
+    await app.ready();
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return app;
+}

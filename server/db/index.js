@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { currentContext, runtime, withContext } from '../runtime.js';
+import { EVERY_ACCOUNT } from './scopedCompiler.js';
+
+const openTransaction = () => {
+  const { transaction: current } = currentContext();
+  return current?.isOpen ? current : undefined;
+};
+
+/** The query builder for the current account, inside the current transaction if there is one. */
+export const db = () => openTransaction()?.handle ?? runtime().database.kysely;
+
+export const isPostgres = () => runtime().database.engine === 'postgres';
+export const currentAccountId = () => currentContext().accountId;
+export const inAccount = (accountId, work) => withContext({ accountId }, work);
+
+/** Switches account scoping off. For sign-in, for jobs that look for work, and for backups. */
+export const acrossAccounts = (work) => withContext({ accountId: EVERY_ACCOUNT }, work);
+
+/**
+ * Commits all of `work` or none of it. Inside another transaction it joins that one.
+ * With `snapshot`, it only reads, and every query sees the same moment. Make no network call inside.
+ */
+export async function transaction(work, { snapshot = false } = {}) {
+  if (openTransaction()) return work();
+  const current = { isOpen: true, callbacks: [] };
+  let builder = db().transaction();
+  if (snapshot) builder = builder.setIsolationLevel('repeatable read').setAccessMode('read only');
+  const result = await builder.execute(async (handle) => {
+    current.handle = handle;
+    try {
+      return await withContext({ transaction: current }, work);
+    } finally {
+      current.isOpen = false;
+    }
+  });
+  current.callbacks.forEach(runDetached);
+  return result;
+}
+
+async function runDetached(callback) {
+  try {
+    await callback();
+  } catch (error) {
+    runtime().log.error({ err: error }, 'Work after a commit failed');
+  }
+}
+
+/** Runs `callback` once the current transaction has committed, and never if it rolls back. */
+export function afterCommit(callback) {
+  const current = openTransaction();
+  if (current) current.callbacks.push(callback);
+  else runDetached(callback);
+}
+
+/** Inside a transaction: if `work` throws, only its own writes are undone. */
+export async function savepoint(work) {
+  const { callbacks } = openTransaction();
+  const callbackCount = callbacks.length;
+  const run = (statement) => acrossAccounts(() => sql.raw(statement).execute(db()));
+  await run('savepoint part');
+  try {
+    const result = await work();
+    await run('release savepoint part');
+    return result;
+  } catch (error) {
+    callbacks.length = callbackCount;
+    await run('rollback to savepoint part');
+    await run('release savepoint part');
+    throw error;
+  }
+}
+
+/** Holds a select's rows until the transaction ends. SQLite transactions already hold the whole file. */
+export function lock(query) {
+  if (!openTransaction()) throw new Error('lock() needs a transaction.');
+  return isPostgres() ? query.forUpdate() : query;
+}

@@ -1,0 +1,15 @@
+import { refuse } from '@cloud-pos/core/refusal';
+
+export const MAX_BODY_BYTES = 1024 * 1024;
+const MAX_NESTING = 16;
+
+function isNestedPast(value, levelsLeft) {
+  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return false;
+  return levelsLeft === 0 || Object.values(value).some((inner) => isNestedPast(inner, levelsLeft - 1));
+}
+
+export async function refuseDeepBodies(request) {
+  if (isNestedPast(request.body, MAX_NESTING)) {
+    refuse('invalid_input', `The body is nested more than ${MAX_NESTING} levels deep.`);
+  }
+}

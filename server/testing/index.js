@@ -1,0 +1,2 @@
+export { createAccount, createRestaurant } from './restaurant.js';
+export { startTestServer } from './server.js';
