@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const WEB_STYLE_SHEET = path.join('react-native-web', 'dist', 'exports', 'StyleSheet', 'index.js');
+
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === './preprocess' && context.originModulePath.endsWith(WEB_STYLE_SHEET)) {
+    return { type: 'sourceFile', filePath: path.join(__dirname, 'src/styles/mirrorStyles.web.js') };
+  }
+  // Paper would otherwise bundle a second icon font, of 1.3 MB, that the app never shows.
+  const wanted = name.endsWith('/MaterialCommunityIcons') ? '@expo/vector-icons/Ionicons' : name;
+  return context.resolveRequest(context, wanted, platform);
+};
+
+module.exports = config;

@@ -1,0 +1,3 @@
+const RecordList = () => null;
+
+export default RecordList;

@@ -1,0 +1,30 @@
+import './plurals';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { applyDirection } from '../services/direction';
+import { saveSession, useSession } from '../stores/sessionStore';
+import * as ar from './ar';
+import * as en from './en';
+import { mergeAreas } from './mergeAreas';
+
+export async function startLanguage() {
+  const chosen = useSession.getState().language;
+  const language = chosen ?? (getLocales()[0].languageCode === 'ar' ? 'ar' : 'en');
+  await i18next.use(initReactI18next).init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: mergeAreas(en) }, ar: { translation: mergeAreas(ar) } },
+    interpolation: { escapeValue: false },
+    react: { useSuspense: false },
+  });
+  if (!chosen) await saveSession({ language });
+  // Only a first launch may reload, so a device that refuses the direction cannot loop.
+  await applyDirection({ language, isRtl: language === 'ar', mayReload: !chosen });
+}
+
+export async function switchLanguage(language) {
+  await saveSession({ language });
+  await applyDirection({ language, isRtl: language === 'ar', mayReload: true });
+  await i18next.changeLanguage(language);
+}

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useLanguage } from '../hooks/useLanguage';
+import { currentUser, useSession } from '../stores/sessionStore';
+import { colors } from '../styles/tokens';
+import { navigationRef } from './navigationRef';
+import { PAGES, TABS } from './routes';
+import { screenLayout } from './screenLayout';
+import { TabBar } from './TabBar';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const TAB_OPTIONS = { headerShown: false, animation: 'none' };
+const STACK_OPTIONS = { ...TAB_OPTIONS, gestureEnabled: false, cardStyle: { flex: 1 } };
+const drawTabBar = (props) => <TabBar {...props} />;
+
+const RoleTabs = () => {
+  const role = useSession((session) => currentUser(session)?.role);
+  const paired = useSession((session) => Boolean(session.terminal));
+  const tabs = TABS.filter((tab) => tab.roles.includes(role) && (paired || !tab.needsTill));
+  if (tabs.length === 0) return null;
+  return (
+    <Tab.Navigator
+      initialRouteName={paired ? undefined : 'Manage'}
+      screenOptions={TAB_OPTIONS}
+      screenLayout={screenLayout}
+      tabBar={drawTabBar}
+    >
+      {tabs.map(({ name, icon, screen }) => (
+        <Tab.Screen key={name} name={name} component={screen} options={{ icon }} />
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+export const SignedInNavigator = () => {
+  const { direction } = useLanguage();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      direction={direction}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        {PAGES.map(({ name, screen }) => (
+          <Stack.Screen key={name} name={name} component={screen} layout={screenLayout} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

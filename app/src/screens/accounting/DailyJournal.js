@@ -1,0 +1,3 @@
+const DailyJournal = () => null;
+
+export default DailyJournal;

@@ -1,0 +1,3 @@
+const OrderBoard = () => null;
+
+export default OrderBoard;

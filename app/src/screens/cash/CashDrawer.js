@@ -1,0 +1,3 @@
+const CashDrawer = () => null;
+
+export default CashDrawer;

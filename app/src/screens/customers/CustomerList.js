@@ -1,0 +1,3 @@
+const CustomerList = () => null;
+
+export default CustomerList;

@@ -1,0 +1,3 @@
+const CustomerPicker = () => null;
+
+export default CustomerPicker;

@@ -1,0 +1,3 @@
+const DeliveryList = () => null;
+
+export default DeliveryList;

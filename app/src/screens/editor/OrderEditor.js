@@ -1,0 +1,3 @@
+const OrderEditor = () => null;
+
+export default OrderEditor;

@@ -1,0 +1,3 @@
+const OrderDetail = () => null;
+
+export default OrderDetail;

@@ -1,0 +1,3 @@
+const IntegrationSettings = () => null;
+
+export default IntegrationSettings;

@@ -1,0 +1,3 @@
+const StockList = () => null;
+
+export default StockList;

@@ -1,0 +1,3 @@
+const KitchenDisplay = () => null;
+
+export default KitchenDisplay;

@@ -1,0 +1,3 @@
+const BackOffice = () => null;
+
+export default BackOffice;

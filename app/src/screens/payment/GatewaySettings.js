@@ -1,0 +1,3 @@
+const GatewaySettings = () => null;
+
+export default GatewaySettings;

@@ -1,0 +1,3 @@
+const ReceiptStep = () => null;
+
+export default ReceiptStep;

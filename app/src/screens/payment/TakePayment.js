@@ -1,0 +1,3 @@
+const TakePayment = () => null;
+
+export default TakePayment;

@@ -1,0 +1,3 @@
+const SalesReports = () => null;
+
+export default SalesReports;

@@ -1,0 +1,3 @@
+const NeedsReview = () => null;
+
+export default NeedsReview;

@@ -1,0 +1,3 @@
+const none = () => {};
+
+export const haptics = { tap: none, success: none, failure: none };

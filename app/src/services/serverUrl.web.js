@@ -1,0 +1,3 @@
+export const ASKS_FOR_SERVER = false;
+
+export const serverUrl = () => window.location.origin;

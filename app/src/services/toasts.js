@@ -1,0 +1,32 @@
+import { Refusal } from '@cloud-pos/core/refusal';
+import i18next from 'i18next';
+import { useOverlays } from '../stores/overlayStore';
+import { haptics } from './haptics';
+
+const DURATION_MS = { plain: 3000, needsReading: 7000 };
+let hideTimer;
+
+export function hideToast() {
+  clearTimeout(hideTimer);
+  useOverlays.setState({ toast: null });
+}
+
+/** `tone` is success, error, warning or info. `action` is `{label, onPress}`. */
+export function showToast(message, { tone = 'success', action, durationMs } = {}) {
+  const usualMs = action || tone === 'error' ? DURATION_MS.needsReading : DURATION_MS.plain;
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideToast, durationMs ?? usualMs);
+  useOverlays.setState({ toast: { message, tone, action } });
+}
+
+export function errorText(error) {
+  if (!(error instanceof Refusal)) return i18next.t('errors.unexpected');
+  return i18next.t(`errors.${error.code}`, { replace: error.details, defaultValue: error.message });
+}
+
+export function showError(error, options) {
+  if (error?.code === 'cancelled') return;
+  if (!(error instanceof Refusal)) console.error(error);
+  haptics.failure();
+  showToast(errorText(error), { tone: 'error', ...options });
+}
