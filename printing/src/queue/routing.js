@@ -1,0 +1,56 @@
+import { isCooked, wantedQty } from '@cloud-pos/core/orders/model';
+
+/** A kitchen printer with no station serves the stations that have none of their own. So does a label printer. */
+function printersOf(printers, role, station) {
+  const inRole = printers.filter((printer) => printer.role === role);
+  const own = inRole.filter((printer) => printer.station === station);
+  return own.length ? own : inRole.filter((printer) => !printer.station);
+}
+
+export const kitchenPrintersFor = (printers, { ticket, lines }) =>
+  lines.some((line) => line.output !== 'screen') ? printersOf(printers, 'kitchen', ticket.station) : [];
+
+export const labelPrintersFor = (printers, { ticket }) =>
+  ticket.kind === 'cancel' ? [] : printersOf(printers, 'label', ticket.station);
+
+/** Where receipts go: the printer chosen on this terminal, or else the branch's first. */
+export function receiptPrinterOf(printers, chosenId) {
+  const receiptPrinters = printers.filter((printer) => printer.role === 'receipt');
+  return receiptPrinters.find((printer) => printer.id === chosenId) ?? receiptPrinters[0];
+}
+
+// A paper-only dish counts as ready from the start, so only handing it over ends its ticket.
+const isStillToMake = (line) => (line.output === 'paper' ? line.kitchenStatus !== 'served' : !isCooked(line));
+
+function linesToPrint(order, ticket) {
+  const lines = order.lines.filter((line) => ticket.lineIds.includes(line.id));
+  if (ticket.kind === 'cancel') return ticket.acknowledgedAt === null ? lines : [];
+  if (order.voidedAt !== null) return [];
+  return lines
+    .filter(isStillToMake)
+    .flatMap((line) => (wantedQty(line) ? { ...line, qty: wantedQty(line) } : []));
+}
+
+const partsByOrder = new WeakMap();
+
+function partsOf(order) {
+  if (!partsByOrder.has(order)) {
+    const parts = order.tickets
+      .filter((ticket) => ticket.printedAt === null)
+      .map((ticket) => ({ order, ticket, lines: linesToPrint(order, ticket) }));
+    partsByOrder.set(order, parts);
+  }
+  return partsByOrder.get(order);
+}
+
+/**
+ * The tickets not reported as printed, oldest first. Each is a list of `{order, ticket, lines}`,
+ * since a split leaves parts of one ticket on several orders.
+ */
+export function unprintedTickets(orders) {
+  const byId = new Map();
+  for (const part of Object.values(orders).flatMap(partsOf)) {
+    byId.set(part.ticket.id, [...(byId.get(part.ticket.id) ?? []), part]);
+  }
+  return [...byId.values()].sort((a, b) => a[0].ticket.sentAt - b[0].ticket.sentAt);
+}
