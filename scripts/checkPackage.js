@@ -64,9 +64,11 @@ async function checkServes(command) {
 
     const owner = { email: 'owner@example.com', password: 'a long test password' };
     const { token } = server.demo
-      ? await server.api().post('/auth/login', { email: server.demo.email, password: server.demo.password })
-      : await server.api().post('/auth/signup', { businessName: 'Corner Cafe', ...owner });
-    const { data: branches } = await server.api(token).get('/branches');
+      ? await server
+          .client()
+          .post('/auth/login', { email: server.demo.email, password: server.demo.password })
+      : await server.client().post('/auth/signup', { businessName: 'Corner Cafe', ...owner });
+    const { data: branches } = await server.client(token).get('/branches');
     assert.equal(branches.length, server.demo ? 2 : 0);
   } finally {
     await server.remove();

@@ -2,7 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { apiClient } from './api.js';
+import { setPlan } from '../../server/accounts/accounts.js';
+import { withDatabase } from '../../server/cli/withDatabase.js';
+import { loadConfig } from '../../server/config.js';
+import { inAccount } from '../../server/db/index.js';
+import { apiClient } from '../../server/testing/client.js';
 import { freePort, startService } from './processes.js';
 import { inProject, readJson, run } from './steps.js';
 
@@ -38,11 +42,14 @@ export async function startServer({
     url,
     dataDir,
     env,
-    api: (token) => apiClient(url, token),
+    client: (token) => apiClient(url, token),
     cli: (...args) => run(process.execPath, [bin, ...args], { env }),
     output: () => service.output(),
     kill: () => service.stop('SIGKILL'),
     stop: () => service.stop('SIGTERM'),
+    async setPlan(accountId, plan) {
+      await withDatabase(() => inAccount(accountId, () => setPlan(plan)), loadConfig(env));
+    },
     async start() {
       service = await startService(process.execPath, [bin, command], { env, isReady });
       server.pid = service.pid;
