@@ -46,7 +46,11 @@ function checkContents() {
     [],
     'Tests must stay out of the package.',
   );
-  assert.ok(existsSync(path.join(installed, 'app/dist/index.html')), 'The package lacks the built app.');
+  if (flags.git) return;
+  const lost = readdirSync(inProject('app/dist'), { recursive: true }).filter(
+    (file) => !existsSync(path.join(installed, 'app/dist', file)),
+  );
+  assert.deepEqual(lost, [], 'The package lacks part of the built app.');
 }
 
 async function checkServes(command) {
