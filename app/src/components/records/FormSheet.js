@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { confirm } from '../../services/confirm';
+import { Button } from '../Button';
+import { submitWith, useZodForm } from '../form';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+/**
+ * A form in a sheet. `children(form)` draws the fields. It closes once `onSave(values)` resolves, and asks
+ * before dropping what was typed. `action` is an extra button at the start of the footer.
+ */
+export const FormSheet = ({ schema, values, onSave, onClose, saveLabel, action, children, ...sheet }) => {
+  const { t } = useTranslation();
+  const form = useZodForm(schema, values);
+  const { isDirty, isSubmitting, errors } = form.formState;
+
+  const save = submitWith(form, async (valid) => {
+    await onSave(valid);
+    onClose();
+  });
+
+  const leave = async () => {
+    if (isSubmitting) return;
+    const question = {
+      title: t('records.discard.title'),
+      message: t('records.discard.message'),
+      confirmLabel: t('records.discard.confirm'),
+      destructive: true,
+    };
+    if (!isDirty || (await confirm(question))) onClose();
+  };
+
+  const footer = (
+    <>
+      {action}
+      {/* The field at fault may be scrolled out of view. */}
+      <Text size="caption" color="errorStrong" align="end" style={styles.faults}>
+        {Object.keys(errors).length > 0 ? t('records.checkFields') : ''}
+      </Text>
+      <Button variant="outline" label={t('common.cancel')} onPress={leave} />
+      <Button label={saveLabel ?? t('common.save')} loading={isSubmitting} onPress={save} />
+    </>
+  );
+
+  return (
+    <Sheet onClose={leave} footer={footer} {...sheet}>
+      {children(form)}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  faults: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export { FieldRow } from './FieldRow';
+export { FormSheet } from './FormSheet';
+export { RecordForm } from './RecordForm';
+export { RecordList } from './RecordList';
+export { changeRecord, refreshRecords, useAllRecords, useRecord, useRecordPages } from './useRecords';
