@@ -1,0 +1,3 @@
+import { countOpenReviews } from './reviews.js';
+
+export const snapshot = async (branchId) => ({ reviewCount: await countOpenReviews(branchId) });
