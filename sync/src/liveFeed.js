@@ -33,8 +33,9 @@ export function createLiveFeed({ network, clock, random, onEvents, onHead, onBre
     if (message.type === 'ready') {
       connection.epoch = message.epoch;
       backoff.reset();
+      return onHead(message.epoch, message.head);
     }
-    if (message.type === 'ready' || message.type === 'pong') return onHead(connection.epoch, message.head);
+    if (message.type === 'pong') return;
     connection.transaction.push(message);
     if (!message.more) onEvents(connection.epoch, connection.transaction.splice(0));
   }
