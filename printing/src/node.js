@@ -12,7 +12,7 @@ const readFont = (weight) =>
   );
 
 export const createNodeRenderer = () =>
-  createRenderer({ regular: readFont('500Medium'), bold: readFont('700Bold') });
+  createRenderer({ regular: readFont('400Regular'), bold: readFont('600SemiBold') });
 
 function connectWithin({ host, port, connectTimeout }) {
   const socket = createConnection({ host, port, noDelay: true, timeout: connectTimeout });

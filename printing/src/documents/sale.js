@@ -31,7 +31,7 @@ const heading = ({ seller, order, label, reprint }, title, atMs, wording) => {
 
 const destination = ({ address, customer, pickupAt, vehicleNote }, { words, dateTime }) => [
   address && [
-    pair(words.address, customer?.phone ?? ' '),
+    pair(words.phone, customer?.phone),
     text([address.line, address.area, address.notes].filter(Boolean).join('\n'), { bold: true }),
   ],
   pickupAt && pair(words.pickupAt, dateTime(pickupAt)),
