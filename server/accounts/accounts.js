@@ -15,7 +15,7 @@ export const lockAccount = () => lock(accountQuery()).executeTakeFirstOrThrow();
 export const findAccountByEmail = (email) =>
   acrossAccounts(() => accountQuery().where('email', '=', email).executeTakeFirst());
 
-async function ownerToken({ ownerStaffId }) {
+export async function ownerToken({ ownerStaffId }) {
   const { token } = await issueToken({ kind: 'owner', staffId: ownerStaffId });
   return { token };
 }

@@ -1,5 +1,7 @@
-import { passwordChangeSchema } from '@cloud-pos/core/records/auth';
+import { ownerPinSchema, passwordChangeSchema } from '@cloud-pos/core/records/auth';
 import { OWNER_ONLY, PEOPLE_AND_TERMINALS } from '../http/rules.js';
+import { updateRecord } from '../records/store.js';
+import { staff } from '../staff/staff.js';
 import { changePassword } from './accounts.js';
 import { describeSession } from './session.js';
 
@@ -20,5 +22,11 @@ export function routes(app) {
       schema: { summary: "Change the owner's password and get a new token", body: passwordChangeSchema },
     },
     ({ body }) => changePassword(body),
+  );
+
+  app.put(
+    '/account/pin',
+    { rule: { callers: OWNER_ONLY }, schema: { summary: "Set the owner's PIN", body: ownerPinSchema } },
+    ({ caller, body }) => updateRecord(staff, caller, caller.staffId, body),
   );
 }

@@ -2,14 +2,14 @@ import { afterWrongPin, PIN_LOCKOUT } from '@cloud-pos/core/access';
 import { db, lock, transaction } from '../db/index.js';
 import { refuseWith } from '../http/errors.js';
 import { now } from '../runtime.js';
-import { hashPin } from './secrets.js';
+import { keyedFingerprint } from './secrets.js';
 import { issueToken } from './tokens.js';
 
 async function findHolder(pin, branchId) {
   const holder = await db()
     .selectFrom('staff')
     .select(['id', 'name', 'role', 'branchIds'])
-    .where('pinHash', '=', hashPin(pin))
+    .where('pinHash', '=', keyedFingerprint(pin))
     .executeTakeFirst();
   const worksHere = holder && (holder.role === 'admin' || JSON.parse(holder.branchIds).includes(branchId));
   return worksHere ? { id: holder.id, name: holder.name, role: holder.role } : undefined;

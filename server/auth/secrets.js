@@ -6,15 +6,15 @@ import { perServer, runtime } from '../runtime.js';
 const CIPHER = 'aes-256-gcm';
 const keyFor = (purpose) =>
   perServer(() => Buffer.from(hkdfSync('sha256', runtime().config.secretKey, '', purpose, 32)));
-const pinKey = keyFor('pins');
+const fingerprintKey = keyFor('fingerprints');
 const storageKey = keyFor('stored secrets');
 
 export const randomSecret = () => randomBytes(32).toString('base64url');
 export const fingerprint = (text) => createHash('sha256').update(text).digest('base64url');
 
-/** A PIN is too short to survive a plain hash, so its key is kept outside the database. */
-export const hashPin = (pin) =>
-  createHmac('sha256', pinKey()).update(`${currentAccountId()}:${pin}`).digest('base64url');
+/** For text too short to survive a plain hash, such as a PIN. Its key is kept outside the database. */
+export const keyedFingerprint = (text) =>
+  createHmac('sha256', fingerprintKey()).update(`${currentAccountId()}:${text}`).digest('base64url');
 
 // One password can be typed as different code points on different keyboards.
 export const hashPassword = async (password) =>

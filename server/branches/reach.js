@@ -29,3 +29,9 @@ export function withinReach(query, { branchIds }, column = 'branchId') {
   if (branchIds === null) return query;
   return query.where((eb) => eb.or(branchIds.map((branchId) => eb(column, '=', branchId))));
 }
+
+/** Narrows a query to the brands that have one of the caller's branches. */
+export function withinBrands(query, caller, column = 'brandId') {
+  if (caller.branchIds === null) return query;
+  return query.where(column, 'in', withinReach(db().selectFrom('branches').select('brandId'), caller, 'id'));
+}

@@ -2,8 +2,6 @@ import { refuse } from '@cloud-pos/core/refusal';
 import { buildServer } from '../app.js';
 import { lockDataFolder } from '../db/folderLock.js';
 
-const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
-
 async function listen(app, { host, port }) {
   try {
     return await app.listen({ host, port, listenTextResolver: () => 'Listening' });
@@ -28,12 +26,4 @@ export async function serve(config, { beforeExit } = {}) {
     });
   }
   return { app, url };
-}
-
-export function announce(url, config) {
-  console.log(`Cloud POS is running at ${url}`);
-  console.log(config.databaseUrl ? 'Data is in PostgreSQL.' : `Data is in ${config.dataDir}`);
-  if (LOOPBACK_HOSTS.includes(config.host)) {
-    console.log("Only this computer can reach it. To serve the shop's network, start with HOST=0.0.0.0.");
-  }
 }

@@ -9,6 +9,8 @@ const COMMON_STATUSES = {
   plan_required: 403,
   approval_required: 403,
   id_conflict: 409,
+  duplicate: 409,
+  in_use: 409,
   too_large: 413,
   rate_limited: 429,
 };

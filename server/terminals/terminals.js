@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PLANS } from '@cloud-pos/core/access';
 import { refuse } from '@cloud-pos/core/refusal';
-import { lockAccount } from '../accounts/accounts.js';
+import { lockAccount, setPlan } from '../accounts/accounts.js';
 import { issueToken, revokeTokens } from '../auth/tokens.js';
 import { db, transaction } from '../db/index.js';
 import { refuseWith } from '../http/errors.js';
@@ -86,4 +86,18 @@ export const pairTerminal = ({ branchId, name, deviceId, releaseTerminalId }) =>
       .execute();
     const { token } = await issueToken({ kind: 'terminal', terminalId });
     return { terminalId, token, letter, branchId, name };
+  });
+
+/** Refuses a plan with fewer seats than are taken: which till to give up is the owner's choice. */
+export const changePlan = (plan) =>
+  transaction(async () => {
+    await lockAccount();
+    const excess = (await activeTerminals().execute()).length - (PLANS[plan].maxTerminals ?? Infinity);
+    if (excess > 0) {
+      refuse(
+        'plan_limit',
+        `Too many terminals are paired for the ${plan} plan. Release ${excess} in Settings first.`,
+      );
+    }
+    await setPlan(plan);
   });

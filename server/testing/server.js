@@ -1,7 +1,7 @@
 import { setPlan } from '../accounts/accounts.js';
 import { buildServer } from '../app.js';
 import { loadConfig } from '../config.js';
-import { apiClient } from './client.js';
+import { apiClient } from '../http/client.js';
 import { createTestStorage } from './storage.js';
 
 /** Real time, plus whatever a test has skipped. */

@@ -127,7 +127,7 @@ async function createBranchTables({ createTable }) {
   );
 }
 
-async function createMenuTables({ createTable }) {
+async function createMenuTables({ createTable, createIndex }) {
   const inBrand = { ...named, brandId: 'text' };
   const byBrand = listedBy('brandId');
   await createTable('taxRates', { ...record, name: 'text', percent: 'text', inclusive: 'boolean' });
@@ -148,9 +148,10 @@ async function createMenuTables({ createTable }) {
       stockItemId: 'text?',
       stockQtyPerUnit: 'text',
       branchSettings: 'json',
+      sort: 'integer',
       active: 'boolean',
     },
-    { indexes: [...byBrand.indexes, ['categoryId'], ['barcodeKey']] },
+    { indexes: [...byBrand.indexes, ['categoryId', 'sort'], ['barcodeKey']] },
   );
   await createTable(
     'modifierGroups',
@@ -174,7 +175,9 @@ async function createMenuTables({ createTable }) {
     },
     byBrand,
   );
+  await createTable('stationNames', { key: 'text', name: 'text' }, { primaryKey: ['key'] });
   await createTable('images', { id: 'text', bytes: 'bytes', createdAt: 'integer' });
+  await createIndex('images', ['id'], { unique: true, global: true });
 }
 
 export async function up(tools) {
