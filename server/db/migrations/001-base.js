@@ -90,6 +90,7 @@ async function createBranchTables({ createTable }) {
     stations: 'json',
     hasGateway: 'boolean=0',
     menuVersion: 'integer=0',
+    seq: 'integer=0',
   });
   const inBranch = { ...record, branchId: 'text' };
   const byBranch = listedBy('branchId');
