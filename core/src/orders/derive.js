@@ -1,5 +1,6 @@
-import { minorPerUnit, percentOf, sum } from '../money.js';
+import { MAX_AMOUNT, minorPerUnit, percentOf, sum } from '../money.js';
 import { grossOf, priceOrder } from '../pricing.js';
+import { refuse } from '../refusal.js';
 import { billedLines, isCooked, isReceived, POINTS_PER_UNIT, wantedLines } from './model.js';
 
 export function discountAmount(line) {
@@ -12,6 +13,7 @@ export const pointsValue = (points, currency) => (points / POINTS_PER_UNIT) * mi
 
 function deriveTotals(order) {
   const lines = billedLines(order);
+  if (sum(lines, grossOf) > MAX_AMOUNT) refuse('amount_too_large', 'The order comes to too large an amount.');
   for (const line of lines) line.lineDiscount = discountAmount(line);
   const { lines: pricedLines, ...totals } = priceOrder({
     lines,
