@@ -26,7 +26,7 @@ export async function listOrders(caller, { branchId, customerId, status, type, f
   const filters = Object.entries({ branchId, customerId, status, type }).filter(([, value]) => value);
   const query = withinReach(db().selectFrom('orders'), caller)
     .select([...Object.keys(orderBy), 'document'])
-    .where((eb) => eb.and({ ...Object.fromEntries(filters), discarded: false }))
+    .where((eb) => eb.and({ ...Object.fromEntries(filters), discarded: 0 }))
     .$if(Boolean(from), (orders) => orders.where('businessDay', '>=', from))
     .$if(Boolean(to), (orders) => orders.where('businessDay', '<=', to))
     .$if(Boolean(q), (orders) => orders.where((eb) => matching(eb, q)));
