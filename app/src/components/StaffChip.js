@@ -1,57 +1,73 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
-import { switchLanguage } from '../locales';
+import { toggleLanguage } from '../locales';
+import { signOut } from '../services/session/staff';
 import { currentUser, saveSession, useSession } from '../stores/sessionStore';
+import { space } from '../styles/tokens';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
+import { Notice } from './Notice';
 import { Pill } from './Pill';
 import { Sheet } from './Sheet';
 
+const StaffMenu = ({ user, paired, onClose }) => {
+  const { t } = useTranslation();
+  const choose = (act) => () => {
+    onClose();
+    act();
+  };
+  const startPairing = () => saveSession({ owner: { ...user, inBackOffice: false } });
+  return (
+    <Sheet
+      size="small"
+      title={user.name}
+      subtitle={t(`common.role.${user.role}`)}
+      onClose={onClose}
+      style={styles.menu}
+    >
+      {!user.token && <Notice tone="warning" message={t('auth.signedInOffline')} />}
+      {paired && <ListRow icon="lock-closed-outline" label={t('auth.lock')} onPress={choose(signOut)} />}
+      {!paired && (
+        <ListRow
+          icon="tablet-landscape-outline"
+          label={t('auth.pair.title')}
+          onPress={choose(startPairing)}
+        />
+      )}
+      <ListRow icon="language-outline" label={t('common.otherLanguage')} onPress={choose(toggleLanguage)} />
+      {!paired && <ListRow icon="log-out-outline" label={t('auth.signOut')} onPress={choose(signOut)} />}
+    </Sheet>
+  );
+};
+
 /** Names who is signed in, and opens the staff menu. */
 export const StaffChip = ({ dark }) => {
-  const { t, i18n } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isWide } = useLayout();
   const user = useSession(currentUser);
   const paired = useSession((session) => Boolean(session.terminal));
   const [open, setOpen] = useState(false);
   if (!user) return null;
 
-  const choose = (act) => () => {
-    setOpen(false);
-    act();
+  const chip = {
+    icon: paired ? 'lock-closed-outline' : 'person-outline',
+    label: user.name,
+    onPress: () => setOpen(true),
   };
-  const icon = paired ? 'lock-closed-outline' : 'person-outline';
   return (
     <>
-      {isPhone ? (
-        <IconButton
-          icon={icon}
-          label={user.name}
-          color={dark ? 'kitchenText' : 'text'}
-          onPress={() => setOpen(true)}
-        />
+      {isWide ? (
+        <Pill {...chip} dark={dark} style={styles.chip} />
       ) : (
-        <Pill icon={icon} label={user.name} dark={dark} onPress={() => setOpen(true)} />
+        <IconButton {...chip} color={dark ? 'kitchenText' : 'text'} />
       )}
-      <Sheet
-        visible={open}
-        size="small"
-        title={user.name}
-        subtitle={t(`common.role.${user.role}`)}
-        onClose={() => setOpen(false)}
-      >
-        <ListRow
-          icon={icon}
-          label={t(paired ? 'auth.lock' : 'auth.signOut')}
-          onPress={choose(() => saveSession({ staff: null, owner: null }))}
-        />
-        <ListRow
-          icon="language-outline"
-          label={t('common.otherLanguage')}
-          onPress={choose(() => switchLanguage(i18n.language === 'ar' ? 'en' : 'ar'))}
-        />
-      </Sheet>
+      {open && <StaffMenu user={user} paired={paired} onClose={() => setOpen(false)} />}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 200 },
+  menu: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.sm },
+});

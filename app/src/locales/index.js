@@ -28,3 +28,5 @@ export async function switchLanguage(language) {
   await applyDirection({ language, isRtl: language === 'ar', mayReload: true });
   await i18next.changeLanguage(language);
 }
+
+export const toggleLanguage = () => switchLanguage(i18next.language === 'ar' ? 'en' : 'ar');

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useShallow } from 'zustand/react/shallow';
 import { useLanguage } from '../hooks/useLanguage';
-import { currentUser, useSession } from '../stores/sessionStore';
+import { sessionCan, useSession } from '../stores/sessionStore';
 import { colors } from '../styles/tokens';
 import { navigationRef } from './navigationRef';
 import { PAGES, TABS } from './routes';
@@ -17,10 +18,15 @@ const TAB_OPTIONS = { headerShown: false, animation: 'none' };
 const STACK_OPTIONS = { ...TAB_OPTIONS, gestureEnabled: false, cardStyle: { flex: 1 } };
 const drawTabBar = (props) => <TabBar {...props} />;
 
+const tabsFor = (session) =>
+  TABS.filter(
+    ({ needsTill, rights }) =>
+      (session.terminal || !needsTill) && rights.some((right) => sessionCan(session, right)),
+  );
+
 const RoleTabs = () => {
-  const role = useSession((session) => currentUser(session)?.role);
   const paired = useSession((session) => Boolean(session.terminal));
-  const tabs = TABS.filter((tab) => tab.roles.includes(role) && (paired || !tab.needsTill));
+  const tabs = useSession(useShallow(tabsFor));
   if (tabs.length === 0) return null;
   return (
     <Tab.Navigator

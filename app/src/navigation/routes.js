@@ -1,53 +1,51 @@
 import { lazyScreen } from './lazyScreen';
 
-const FLOOR = ['admin', 'manager', 'cashier'];
-
-/** `needsTill` tabs are absent from the back office of an unpaired device. */
+/** A tab shows to whoever holds one of its rights. An unpaired device lacks those that need a till. */
 export const TABS = [
   {
     name: 'Orders',
     icon: 'receipt',
     needsTill: true,
-    roles: [...FLOOR, 'dispatcher'],
+    rights: ['orders.take'],
     screen: lazyScreen(() => import('../screens/board/OrderBoard')),
   },
   {
     name: 'Tables',
     icon: 'grid',
     needsTill: true,
-    roles: FLOOR,
+    rights: ['tables.use'],
     screen: lazyScreen(() => import('../screens/tables/TableMap')),
   },
   {
     name: 'Kitchen',
     icon: 'flame',
     needsTill: true,
-    roles: [...FLOOR, 'kitchen'],
+    rights: ['kitchen.bump'],
     screen: lazyScreen(() => import('../screens/kitchen/KitchenDisplay')),
   },
   {
     name: 'Deliveries',
     icon: 'bicycle',
     needsTill: true,
-    roles: [...FLOOR, 'dispatcher'],
+    rights: ['deliveries.dispatch'],
     screen: lazyScreen(() => import('../screens/deliveries/DeliveryList')),
   },
   {
     name: 'Customers',
     icon: 'people',
-    roles: [...FLOOR, 'dispatcher'],
+    rights: ['customers.manage'],
     screen: lazyScreen(() => import('../screens/customers/CustomerList')),
   },
   {
     name: 'Reports',
     icon: 'stats-chart',
-    roles: ['admin', 'manager'],
+    rights: ['reports.view'],
     screen: lazyScreen(() => import('../screens/reports/SalesReports')),
   },
   {
     name: 'Manage',
     icon: 'settings',
-    roles: FLOOR,
+    rights: ['promotions.edit', 'cash.operate', 'drivers.edit'],
     screen: lazyScreen(() => import('../screens/manage/BackOffice')),
   },
 ];

@@ -9,6 +9,8 @@ const GATEWAY_STATUSES = [502, 503, 504];
 /** Sends the signed-in person's token, or the terminal's with `{asTerminal: true}`. Rejects with a Refusal. */
 export const api = axios.create({ timeout: TIMEOUT_MS });
 
+export const bearer = (token) => ({ headers: { Authorization: `Bearer ${token}` } });
+
 /** The full address of a path that the server gave, such as an item's image. */
 export const assetUrl = (path) => (path?.startsWith('/') ? serverUrl() + path : path);
 
@@ -16,13 +18,17 @@ api.interceptors.request.use((request) => {
   const session = useSession.getState();
   const token = (request.asTerminal ? null : currentUser(session)?.token) ?? session.terminal?.token;
   request.baseURL ??= serverUrl();
-  if (token && !request.headers.has('Authorization')) request.headers.set('Authorization', `Bearer ${token}`);
+  if (token && !request.anonymous && !request.headers.has('Authorization'))
+    request.headers.set('Authorization', `Bearer ${token}`);
   return request;
 });
 
 function toRefusal({ response }) {
   if (!response || (GATEWAY_STATUSES.includes(response.status) && !response.data?.code)) {
     return new Refusal('offline', 'The server did not answer.');
+  }
+  if (response.data?.code === 'forbidden' && useSession.getState().staff?.token === null) {
+    return new Refusal('pin_needed', 'An offline sign-in cannot do this.');
   }
   const { code = 'server_error', message = `HTTP ${response.status}`, fields } = response.data ?? {};
   return Object.assign(new Refusal(code, message, fields), {

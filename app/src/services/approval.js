@@ -1,15 +1,14 @@
 import { refuse } from '@cloud-pos/core/refusal';
 import { ApprovalSheet } from '../components/ApprovalSheet';
 import { ask } from '../stores/overlayStore';
-import { currentUser, useSession } from '../stores/sessionStore';
+import { sessionCan, useSession } from '../stores/sessionStore';
+import { useTill } from '../stores/tillStore';
 import { api } from './api';
-
-const APPROVING_ROLES = ['admin', 'manager'];
 
 /** Calls `request(headers)`, first asking for a manager's PIN unless a manager is signed in. */
 export async function withApproval(action, orderId, request) {
-  const user = currentUser(useSession.getState());
-  if (user.token && APPROVING_ROLES.includes(user.role)) return request({});
+  if (sessionCan(useSession.getState(), 'orders.approve')) return request({});
+  if (!useTill.getState().online) refuse('offline', 'An approval needs a connection.');
 
   const requestApproval = async (pin) =>
     (await api.post('/auth/approvals', { pin, action, orderId })).data.approval;

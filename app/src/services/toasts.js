@@ -21,7 +21,9 @@ export function showToast(message, { tone = 'success', action, durationMs } = {}
 
 export function errorText(error) {
   if (!(error instanceof Refusal)) return i18next.t('errors.unexpected');
-  return i18next.t(`errors.${error.code}`, { replace: error.details, defaultValue: error.message });
+  const { retryAfterMs = 0, ...details } = error.details ?? {};
+  const replace = { ...details, minutes: Math.ceil(retryAfterMs / 60_000) };
+  return i18next.t(`errors.${error.code}`, { replace, defaultValue: error.message });
 }
 
 export function showError(error, options) {

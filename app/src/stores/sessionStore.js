@@ -1,6 +1,8 @@
+import { can, roleHas } from '@cloud-pos/core/access';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { newId } from '../services/ids';
+import { onOtherTabSaved } from '../services/session/otherTabs';
 
 const STORAGE_KEY = 'session';
 
@@ -20,12 +22,21 @@ export const useSession = create(() => ({
 
 export const currentUser = (session) => session.staff ?? session.owner;
 
+/** An offline sign-in has no token, and never carries a manager's rights. */
+export function sessionCan(session, right) {
+  const user = currentUser(session);
+  if (!user) return false;
+  const role = !user.token && roleHas(user.role, 'orders.approve') ? 'cashier' : user.role;
+  return can({ role, plan: session.account.plan }, right);
+}
+
 export function saveSession(changes) {
   useSession.setState(changes);
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useSession.getState()));
 }
 
 export async function restoreSession() {
+  onOtherTabSaved(STORAGE_KEY, (saved) => useSession.setState(JSON.parse(saved)));
   const stored = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
   if (stored) useSession.setState(stored);
   else await saveSession({ deviceId: newId() });

@@ -7,7 +7,7 @@ import { Text } from '../Text';
 export const Field = ({ label, hint, error, isEmpty, style, children }) => {
   const { t } = useTranslation();
   const code = isEmpty && /invalid/i.test(error?.message) ? 'required' : error?.message;
-  const note = error ? t([`errors.${code}`, 'errors.value_invalid']) : hint;
+  const note = error ? t([`errors.${code}`, 'errors.invalid']) : hint;
   return (
     <View style={[styles.field, style]}>
       {label ? (

@@ -1,0 +1,200 @@
+import { currency, minorUnits, name, optionalText, percent } from '@cloud-pos/core/fields';
+import { ownerPinSchema } from '@cloud-pos/core/records/auth';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod';
+import { Button, Row } from '../../components';
+import {
+  AmountField,
+  DecimalField,
+  SelectField,
+  submitWith,
+  SwitchField,
+  TextField,
+  useZodForm,
+} from '../../components/form';
+import { currencyOptions, deviceTimeZone, timeZoneOptions } from '../../components/form/placeOptions';
+import {
+  addBranch,
+  addBrand,
+  addFirstItem,
+  addSampleMenu,
+  addTaxRate,
+  setOwnerPin,
+} from '../../services/accountSetup';
+import { newId } from '../../services/ids';
+import { showError } from '../../services/toasts';
+import { useSession } from '../../stores/sessionStore';
+import { PinField } from '../auth/CredentialFields';
+
+const brandForm = z.object({ name, nameAr: optionalText(120) });
+const branchForm = z.object({ name, currency, timezone: name });
+const taxForm = z.object({ name, percent, inclusive: z.boolean() });
+const pinForm = ownerPinSchema
+  .extend({ again: ownerPinSchema.shape.pin })
+  .refine(({ pin, again }) => pin === again, { path: ['again'], error: 'pin_mismatch' });
+const itemForm = z.object({ category: name, name, price: minorUnits, station: optionalText(60) });
+
+/** One id for the life of the step, so that trying again cannot make the record twice. */
+function useStep(schema, defaults, save) {
+  const { t } = useTranslation();
+  const [id] = useState(newId);
+  const form = useZodForm(schema, defaults);
+  const submit = submitWith(form, (values) => save({ id, ...values }));
+  const next = (
+    <Button
+      size="medium"
+      label={t('common.continue')}
+      loading={form.formState.isSubmitting}
+      onPress={submit}
+    />
+  );
+  return { field: { control: form.control, onSubmitEditing: submit }, control: form.control, next };
+}
+
+export const BrandStep = () => {
+  const { t } = useTranslation();
+  const businessName = useSession((session) => session.account.name);
+  const { field, next } = useStep(brandForm, { name: businessName, nameAr: null }, addBrand);
+  return (
+    <>
+      <TextField {...field} name="name" label={t('onboarding.brandName')} />
+      <TextField
+        {...field}
+        nullable
+        name="nameAr"
+        label={t('common.nameAr')}
+        hint={t('onboarding.optional')}
+      />
+      {next}
+    </>
+  );
+};
+
+export const BranchStep = ({ setup }) => {
+  const { t, i18n } = useTranslation();
+  const currencies = useMemo(() => currencyOptions(i18n.language), [i18n.language]);
+  const [timeZones] = useState(() => timeZoneOptions());
+  const { field, control, next } = useStep(
+    branchForm,
+    { name: '', currency: null, timezone: deviceTimeZone() },
+    (branch) => addBranch({ ...branch, brandId: setup.brands[0].id }),
+  );
+  return (
+    <>
+      <TextField {...field} name="name" label={t('onboarding.branchName')} />
+      <Row gap="md" style={styles.pair}>
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('onboarding.currency')}
+          options={currencies}
+          style={styles.narrow}
+        />
+        <SelectField
+          control={control}
+          name="timezone"
+          label={t('onboarding.timeZone')}
+          options={timeZones}
+          style={styles.wide}
+        />
+      </Row>
+      {next}
+    </>
+  );
+};
+
+export const TaxStep = () => {
+  const { t } = useTranslation();
+  const { field, control, next } = useStep(
+    taxForm,
+    { name: t('onboarding.defaultTaxName'), percent: '0', inclusive: false },
+    addTaxRate,
+  );
+  return (
+    <>
+      <Row gap="md" style={styles.pair}>
+        <TextField {...field} name="name" label={t('onboarding.taxName')} style={styles.wide} />
+        <DecimalField
+          {...field}
+          name="percent"
+          label={t('onboarding.taxPercent')}
+          unit="%"
+          style={styles.narrow}
+        />
+      </Row>
+      <SwitchField control={control} name="inclusive" label={t('onboarding.taxInclusive')} />
+      {next}
+    </>
+  );
+};
+
+export const OwnerPinStep = () => {
+  const { t } = useTranslation();
+  const { field, next } = useStep(pinForm, { name: t('common.role.admin'), pin: '', again: '' }, setOwnerPin);
+  return (
+    <>
+      <TextField {...field} name="name" label={t('onboarding.yourName')} />
+      <Row gap="md" style={styles.pair}>
+        <PinField {...field} label={t('auth.pin')} style={styles.wide} />
+        <PinField {...field} name="again" label={t('onboarding.pinAgain')} hint={null} style={styles.wide} />
+      </Row>
+      {next}
+    </>
+  );
+};
+
+export const MenuStep = ({
+  setup: {
+    branches: [branch],
+  },
+}) => {
+  const { t } = useTranslation();
+  const sample = useMutation({
+    mutationFn: () => addSampleMenu(branch),
+    onError: (error) => showError(error),
+  });
+  const defaults = { category: '', name: '', price: null, station: t('onboarding.defaultStation') };
+  const { field, next } = useStep(itemForm, defaults, (item) => addFirstItem({ ...item, branch }));
+  return (
+    <>
+      <Row gap="md" style={styles.pair}>
+        <TextField {...field} name="name" label={t('onboarding.itemName')} style={styles.wide} />
+        <AmountField
+          {...field}
+          name="price"
+          label={t('onboarding.price')}
+          currency={branch.currency}
+          style={styles.wide}
+        />
+      </Row>
+      <Row gap="md" style={styles.pair}>
+        <TextField {...field} name="category" label={t('onboarding.category')} style={styles.wide} />
+        <TextField
+          {...field}
+          nullable
+          name="station"
+          label={t('onboarding.station')}
+          hint={t('onboarding.stationHint')}
+          style={styles.wide}
+        />
+      </Row>
+      {next}
+      <Button
+        variant="tint"
+        icon="sparkles-outline"
+        label={t('onboarding.sampleMenu')}
+        loading={sample.isPending}
+        onPress={sample.mutate}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+});

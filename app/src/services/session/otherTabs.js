@@ -1,0 +1,2 @@
+/** A native app has one window. */
+export function onOtherTabSaved() {}
