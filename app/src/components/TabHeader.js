@@ -1,5 +1,6 @@
 import { useLayout } from '../hooks/useLayout';
 import { useSession } from '../stores/sessionStore';
+import PrintQueueMark from './printing/PrintQueueMark';
 import { Header } from './Screen';
 import { StaffChip } from './StaffChip';
 import ConnectionBadge from './sync/ConnectionBadge';
@@ -11,6 +12,7 @@ export const TabHeader = ({ action, children, ...props }) => {
   return (
     <Header {...props}>
       {children}
+      <PrintQueueMark />
       {paired && !isPhone && <ConnectionBadge dark={props.dark} />}
       <StaffChip dark={props.dark} />
       {action}

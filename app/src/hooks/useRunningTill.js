@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
+import { startPrinting } from '../services/printing';
 import { serverUrl } from '../services/serverUrl';
 import { refreshSession } from '../services/session/refresh';
 import { confirmOfflineSignIn } from '../services/session/staff';
@@ -23,6 +24,7 @@ export function useRunningTill() {
   useEffect(() => {
     const { id, token, letter, branchId } = useSession.getState().terminal;
     startTill({ terminalId: id, token, letter, branchId, serverUrl: serverUrl() });
+    return startPrinting();
   }, []);
 
   useLayoutEffect(() => setActingStaff(staffId), [staffId]);

@@ -25,18 +25,23 @@ const step = (save) => (values) => save(values).finally(() => queryClient.fetchQ
 
 export const addBrand = step((brand) => api.post('/brands', brand));
 export const addBranch = step((branch) => api.post('/branches', branch));
-export const addTaxRate = step((taxRate) => api.post('/tax-rates', taxRate));
+export const addTaxRate = step(async ({ branch, ...taxRate }) => {
+  const { id } = (await api.post('/tax-rates', taxRate)).data;
+  await api.patch(`/branches/${branch.id}`, { taxRateIds: [id] });
+});
 export const setOwnerPin = step(({ pin, name }) => api.put('/account/pin', { pin, name }));
 export const addCashier = step((cashier) => api.post('/staff', { ...cashier, role: 'cashier' }));
-export const addSampleMenu = step((branch) => api.post(`/branches/${branch.id}/sample-menu`, {}));
+
+const firstTaxRateId = async () => (await listAll('/tax-rates'))[0]?.id;
+
+export const addSampleMenu = step(async (branch) =>
+  api.post(`/branches/${branch.id}/sample-menu`, { taxRateId: await firstTaxRateId() }),
+);
 
 export const addFirstItem = step(async ({ branch: { brandId }, category: name, ...item }) => {
-  const [[taxRate], categories] = await Promise.all([
-    listAll('/tax-rates'),
-    listAll('/categories', { brandId }),
-  ]);
+  const categories = await listAll('/categories', { brandId });
   const category =
     categories.find((known) => known.name === name) ??
     (await api.post('/categories', { brandId, name })).data;
-  await api.post('/items', { ...item, categoryId: category.id, taxRateId: taxRate?.id });
+  await api.post('/items', { ...item, categoryId: category.id, taxRateId: await firstTaxRateId() });
 });

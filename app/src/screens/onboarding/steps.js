@@ -1,10 +1,11 @@
-import { currency, minorUnits, name, optionalText, percent } from '@cloud-pos/core/fields';
+import { name } from '@cloud-pos/core/fields';
 import { ownerPinSchema } from '@cloud-pos/core/records/auth';
+import { branchSchema, brandSchema } from '@cloud-pos/core/records/branches';
+import { itemSchema, taxRateSchema } from '@cloud-pos/core/records/menu';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import * as z from 'zod';
 import { Button, Row } from '../../components';
 import {
   AmountField,
@@ -29,13 +30,11 @@ import { showError } from '../../services/toasts';
 import { useSession } from '../../stores/sessionStore';
 import { PinField } from '../auth/CredentialFields';
 
-const brandForm = z.object({ name, nameAr: optionalText(120) });
-const branchForm = z.object({ name, currency, timezone: name });
-const taxForm = z.object({ name, percent, inclusive: z.boolean() });
+const branchForm = branchSchema.pick({ name: true, currency: true, timezone: true });
 const pinForm = ownerPinSchema
   .extend({ again: ownerPinSchema.shape.pin })
   .refine(({ pin, again }) => pin === again, { path: ['again'], error: 'pin_mismatch' });
-const itemForm = z.object({ category: name, name, price: minorUnits, station: optionalText(60) });
+const itemForm = itemSchema.pick({ name: true, price: true, station: true }).extend({ category: name });
 
 /** One id for the life of the step, so that trying again cannot make the record twice. */
 function useStep(schema, defaults, save) {
@@ -57,7 +56,7 @@ function useStep(schema, defaults, save) {
 export const BrandStep = () => {
   const { t } = useTranslation();
   const businessName = useSession((session) => session.account.name);
-  const { field, next } = useStep(brandForm, { name: businessName, nameAr: null }, addBrand);
+  const { field, next } = useStep(brandSchema, { name: businessName, nameAr: null }, addBrand);
   return (
     <>
       <TextField {...field} name="name" label={t('onboarding.brandName')} />
@@ -106,12 +105,12 @@ export const BranchStep = ({ setup }) => {
   );
 };
 
-export const TaxStep = () => {
+export const TaxStep = ({ setup }) => {
   const { t } = useTranslation();
   const { field, control, next } = useStep(
-    taxForm,
+    taxRateSchema,
     { name: t('onboarding.defaultTaxName'), percent: '0', inclusive: false },
-    addTaxRate,
+    (taxRate) => addTaxRate({ ...taxRate, branch: setup.branches[0] }),
   );
   return (
     <>
