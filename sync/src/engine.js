@@ -5,6 +5,7 @@ import { createJournal } from './journal.js';
 import { createLiveFeed } from './liveFeed.js';
 import { createMenuCopy } from './menuCopy.js';
 import { createQueue } from './queue.js';
+import { createReceipts } from './receipts.js';
 import { createReplica } from './replica.js';
 
 /**
@@ -23,9 +24,10 @@ export function createEngine(options) {
   let phase = 'new';
 
   const queue = createQueue({ store: queueStore, terminalId });
+  const receipts = createReceipts({ store: queueStore, terminalId });
   const journal = createJournal({ store: cacheStore, terminalId, newId });
   const menuCopy = createMenuCopy({ store: cacheStore, terminalId, network, onError });
-  const replica = createReplica({ terminalId, queue, journal, clock, onError });
+  const replica = createReplica({ terminalId, queue, receipts, journal, clock, onError });
 
   const serverNow = () => clock.now() + replica.facts().clockOffsetMs;
   const isOnline = () => exchange.status.connection === 'online';
@@ -140,7 +142,7 @@ export function createEngine(options) {
         refuse('changes_waiting', 'This terminal still has changes to upload.');
       }
       await stop();
-      await Promise.all([queue.erase(), journal.erase(), menuCopy.erase()]);
+      await Promise.all([queue.erase(), receipts.erase(), journal.erase(), menuCopy.erase()]);
     },
   };
 }

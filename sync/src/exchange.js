@@ -3,6 +3,7 @@ import { createBackoff } from './backoff.js';
 
 const BATCH_COMMANDS = 250;
 const BATCH_CHARS = 400_000;
+const HELD_BACK_WAIT_MS = 1000;
 const REFRESH_MS = 5 * 60_000;
 // A slower answer says too little about the server's clock to replace what is known.
 const TRUSTED_ROUND_TRIP_MS = 2000;
@@ -86,16 +87,17 @@ export function createExchange({
   async function upload() {
     const { epoch, resendThroughSeq } = replica.facts();
     const after = sentSeq();
-    const commands = fitBatch(replica.waiting.storedAfter(after, BATCH_COMMANDS)).map((command) =>
-      command.seq <= resendThroughSeq ? { ...command, resent: true } : command,
-    );
-    const answer = await ask(() => network.upload({ epoch, after, lastSeq: queue.lastSeq(), commands }));
+    const commands = fitBatch(replica.waiting.storedAfter(after, BATCH_COMMANDS));
+    const body = { epoch, after, lastSeq: queue.lastSeq(), resendThroughSeq, commands };
+    const answer = await ask(() => network.upload(body));
     needsSnapshot = Boolean(answer.reset);
     if (needsSnapshot) return;
-    uploadedSeq = answer.appliedSeq;
-    heldBack = answer.appliedSeq < commands.at(-1).seq;
+    // A restored server holds commands back until every terminal has resent. Sending the last one again asks
+    // how that is going.
+    heldBack = answer.appliedSeq < answer.receivedSeq && answer.receivedSeq >= queue.lastSeq();
+    uploadedSeq = heldBack ? commands.at(-1).seq - 1 : answer.receivedSeq;
     if (status.released) replica.acknowledge(answer.appliedSeq);
-    else if (replica.facts().cursor < answer.head) needsPull = true;
+    else if (replica.facts().appliedSeq < answer.appliedSeq) needsPull = true;
   }
 
   async function refreshMenu() {
@@ -119,9 +121,9 @@ export function createExchange({
     for (const { resolve, reject } of done) (isFailure ? () => reject(offline()) : resolve)();
   }
 
-  function retryLater() {
+  function retryLater(waitMs) {
     settleWaiters(true);
-    retryTimer = clock.setTimeout(hurry, backoff.nextWaitMs());
+    retryTimer = clock.setTimeout(hurry, waitMs);
   }
 
   async function attempt(task) {
@@ -146,8 +148,8 @@ export function createExchange({
         await attempt(task);
         if (!needsPull && !needsSnapshot) settleWaiters(false);
       }
-      if (heldBack) retryLater();
-      else backoff.reset();
+      backoff.reset();
+      if (heldBack) retryLater(HELD_BACK_WAIT_MS);
       settleWaiters(status.released);
     } catch (error) {
       if (stopped) return;
@@ -155,7 +157,7 @@ export function createExchange({
       Object.assign(status, { connection: 'offline', problem: error.code ?? 'offline' });
       needsPull = true;
       onChange();
-      retryLater();
+      retryLater(backoff.nextWaitMs());
     } finally {
       running = false;
     }

@@ -1,6 +1,3 @@
-const HOUR_MS = 3_600_000;
-const KEEP_ACKNOWLEDGED_MS = 72 * HOUR_MS;
-
 /** All that a terminal knows from the server, apart from the orders and the menu. Never mutated. */
 export const NO_FACTS = {
   epoch: null,
@@ -8,8 +5,6 @@ export const NO_FACTS = {
   appliedSeq: 0,
   // Commands up to here were acknowledged by a server that has since been restored from a backup.
   resendThroughSeq: 0,
-  // At most one an hour: by `at`, the server had everything through `seq`.
-  acknowledgements: [],
   heardAt: 0,
   clockOffsetMs: 0,
   utcOffsetMinutes: 0,
@@ -49,16 +44,4 @@ export function factsChangedBy(event, facts, terminalId) {
     default:
       return null;
   }
-}
-
-/** Notes what is acknowledged by now, and says through which number the queue may be pruned. */
-export function ageAcknowledgements({ acknowledgements, appliedSeq, heardAt }) {
-  const isOld = ({ at }) => at <= heardAt - KEEP_ACKNOWLEDGED_MS;
-  const newest = acknowledgements.at(-1);
-  const due = !newest || newest.at <= heardAt - HOUR_MS;
-  const recent = acknowledgements.filter((entry) => !isOld(entry));
-  return {
-    pruneThroughSeq: acknowledgements.filter(isOld).at(-1)?.seq ?? 0,
-    acknowledgements: due ? [...recent, { at: heardAt, seq: appliedSeq }] : recent,
-  };
 }

@@ -1,14 +1,15 @@
 import { isLive } from '@cloud-pos/core/orders/views';
-import { ageAcknowledgements, factsChangedBy, NO_FACTS, withSoldOut } from './facts.js';
+import { factsChangedBy, NO_FACTS, withSoldOut } from './facts.js';
 import { reuseEqualParts } from './reuse.js';
 import { createView } from './view.js';
 import { createWaitingList } from './waiting.js';
 
 const SAVE_DELAY_MS = 300;
 const SAVE_RETRY_MS = 10_000;
+const PRUNE_EVERY_MS = 3_600_000;
 
 /** A terminal's copy of its branch: what the server said, what is waiting, and the two combined. */
-export function createReplica({ terminalId, queue, journal, clock, onError }) {
+export function createReplica({ terminalId, queue, receipts, journal, clock, onError }) {
   const view = createView();
   const waiting = createWaitingList();
   let facts = NO_FACTS;
@@ -19,18 +20,25 @@ export function createReplica({ terminalId, queue, journal, clock, onError }) {
   let unsavedOrderIds = new Set();
   let savedFacts = facts;
   let saveTimer = null;
+  let prunedAt = 0;
   let saving = Promise.resolve();
 
   async function writeJournal() {
     if (facts === savedFacts || !facts.epoch) return;
-    const { acknowledgements, pruneThroughSeq } = ageAcknowledgements(facts);
-    const written = (facts = { ...facts, acknowledgements });
+    await receipts.save().catch(onError);
+    const written = facts;
     const changedOrders = unsavedOrderIds && [...unsavedOrderIds].map(view.confirmedOrder).filter(Boolean);
     unsavedOrderIds = new Set();
     await journal.write({ facts: written, changedOrders, allOrders: view.confirmedOrders });
     savedFacts = written;
-    // Only now, so that the cache is never behind what the queue has dropped.
-    if (pruneThroughSeq > 0 && facts.epoch === written.epoch) await queue.pruneThrough(pruneThroughSeq);
+    if (written.heardAt - prunedAt < PRUNE_EVERY_MS) return;
+    prunedAt = written.heardAt;
+    // By what is saved, so that the cache is never behind what the queue has dropped.
+    await receipts.expire(written, queue.pruneThrough);
+  }
+
+  function noteReceipt(seq, at) {
+    if (seq > Math.max(facts.appliedSeq, facts.resendThroughSeq)) receipts.note(seq, at);
   }
 
   function save() {
@@ -83,7 +91,9 @@ export function createReplica({ terminalId, queue, journal, clock, onError }) {
       // The cache can be fetched again, so an unreadable one is no reason not to start. The queue cannot.
       const cached = await journal.read().catch(onError);
       savedFacts = facts = cached?.facts ?? NO_FACTS;
-      restart(cached?.orders ?? [], await queue.open(facts.appliedSeq));
+      const commands = await queue.open(facts.appliedSeq);
+      if (facts.resendThroughSeq > facts.appliedSeq) await receipts.stamp(commands);
+      restart(cached?.orders ?? [], commands);
       view.sweep((order) => isLive(order, facts.heardAt));
     },
 
@@ -114,6 +124,10 @@ export function createReplica({ terminalId, queue, journal, clock, onError }) {
       if (fresh.some(({ cursor }, index) => cursor !== facts.cursor + 1 + index)) return null;
       const next = { ...facts, cursor: fresh.at(-1).cursor };
       for (const event of fresh) Object.assign(next, factsChangedBy(event, next, terminalId));
+      for (const event of fresh) {
+        if (event.type === 'queue.applied' && event.terminalId === terminalId)
+          noteReceipt(event.seq, event.at);
+      }
       learn(next);
       const orders = fresh.filter(({ type }) => type === 'order.updated').map(({ order }) => order);
       for (const { id } of orders) unsavedOrderIds?.add(id);
@@ -121,22 +135,17 @@ export function createReplica({ terminalId, queue, journal, clock, onError }) {
       return fresh;
     },
 
-    async adopt({ epoch, cursor, appliedSeq, orders, soldOut: marks = {}, lowStock = {}, reviewCount = 0 }) {
-      const before = facts;
-      const wentBack = appliedSeq < before.appliedSeq;
-      const kept = wentBack ? await queue.readAfter(appliedSeq) : [];
-      learn({ epoch, cursor, appliedSeq, soldOut: marks, lowStock, reviewCount });
-      if (wentBack) {
-        learn({
-          resendThroughSeq: Math.max(before.resendThroughSeq, before.appliedSeq),
-          acknowledgements: before.acknowledgements.filter(({ seq }) => seq <= appliedSeq),
-        });
-      }
+    async adopt(snapshot) {
+      const { epoch, cursor, appliedSeq, soldOut: marks = {}, lowStock = {}, reviewCount = 0 } = snapshot;
+      const knownSeq = facts.appliedSeq;
+      const wentBack = appliedSeq < knownSeq;
+      const lost = wentBack ? (await queue.readAfter(appliedSeq)).filter(({ seq }) => seq <= knownSeq) : [];
+      if (wentBack) await receipts.stamp(lost);
+      noteReceipt(appliedSeq, snapshot.now);
+      const resendThroughSeq = Math.max(facts.resendThroughSeq, wentBack ? knownSeq : 0);
+      learn({ epoch, cursor, appliedSeq, resendThroughSeq, soldOut: marks, lowStock, reviewCount });
       unsavedOrderIds = null;
-      restart(
-        orders,
-        kept.filter(({ seq }) => seq <= before.appliedSeq),
-      );
+      restart(snapshot.orders, lost);
     },
 
     // By the server's clock, so that a device set to next year forgets nothing.

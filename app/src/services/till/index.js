@@ -71,7 +71,9 @@ export async function eraseTill() {
 }
 
 export const dispatchAll = async (actions) => {
-  if (!actor.staffId) refuse('till_not_ready', 'Nobody is signed in.');
+  // A locked till still prints, and must be able to say so.
+  const needsStaff = actions.some(({ type }) => type !== 'ticket.printed');
+  if (needsStaff && !actor.staffId) refuse('till_not_ready', 'Nobody is signed in.');
   return runningEngine().dispatchAll(actions, actor);
 };
 export const dispatch = (type, orderId, data) => dispatchAll([{ type, orderId, data }]);
