@@ -25,8 +25,8 @@ export async function startStage({ demo = false, browserArgs, ...serverOptions }
     const till = Object.assign(await openDevice({ session, ...options }), { terminal: session.terminal });
     if (role) {
       await till.enterPin(shop.pins[role]);
-      await till.page.waitForFunction(() => JSON.parse(localStorage.session).staff);
-      await till.role('img', 'auth.digitsEntered', { count: 0 }).waitFor({ state: 'hidden' });
+      await till.heading('auth.enterPin').waitFor({ state: 'hidden' });
+      await till.role('progressbar').first().waitFor({ state: 'hidden' });
     }
     return till;
   }

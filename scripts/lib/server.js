@@ -6,7 +6,7 @@ import { setPlan } from '../../server/accounts/accounts.js';
 import { withDatabase } from '../../server/cli/withDatabase.js';
 import { loadConfig } from '../../server/config.js';
 import { inAccount } from '../../server/db/index.js';
-import { apiClient } from '../../server/testing/client.js';
+import { apiClient } from '../../server/http/client.js';
 import { freePort, startService } from './processes.js';
 import { inProject, readJson, run } from './steps.js';
 
