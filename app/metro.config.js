@@ -8,6 +8,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+config.resolver.assetExts.push('wasm');
+
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name === './preprocess' && context.originModulePath.endsWith(WEB_STYLE_SHEET)) {
     return { type: 'sourceFile', filePath: path.join(__dirname, 'src/styles/mirrorStyles.web.js') };
