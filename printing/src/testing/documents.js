@@ -103,3 +103,10 @@ export function everyDocument(language) {
     test: documents.testPageDocument(shop, language, printerRecord(), AT),
   };
 }
+
+/** How many dots two pages differ by. */
+export function dotsApart(first, second) {
+  if (first.data.length !== second.data.length) return Infinity;
+  const bitCount = (byte) => byte.toString(2).replaceAll('0', '').length;
+  return first.data.reduce((count, byte, at) => count + bitCount(byte ^ second.data[at]), 0);
+}

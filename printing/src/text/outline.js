@@ -2,8 +2,8 @@ import { blacken, createBitmap } from '../dots/bitmap.js';
 
 const CURVE_STEPS = 4;
 const SCANS_PER_DOT = 3;
-// Just under half, so that thin strokes and the joins between Arabic letters survive.
-const INK_THRESHOLD = 0.45 * SCANS_PER_DOT;
+// Well under half: thermal paper loses strokes that are one dot wide, such as the joins between Arabic letters.
+const INK_THRESHOLD = 0.3 * SCANS_PER_DOT;
 
 /** A TrueType path as straight edges `[x0, y0, x1, y1]`, in dots, with y pointing down. */
 function flatten(commands, scale) {
