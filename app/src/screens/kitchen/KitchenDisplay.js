@@ -1,3 +1,104 @@
-const KitchenDisplay = () => null;
+import { kitchenCards } from '@cloud-pos/core/orders/kitchenCards';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Screen } from '../../components';
+import { useClock } from '../../hooks/useClock';
+import { columnsFor, useLayout } from '../../hooks/useLayout';
+import { loadKitchenSettings, useKitchen } from '../../stores/kitchenStore';
+import { useTill } from '../../stores/tillStore';
+import { space } from '../../styles/tokens';
+import { KitchenHeader } from './KitchenHeader';
+import { TicketCard } from './TicketCard';
+import { TO_MAKE_WIDTH, ToMake } from './ToMake';
+import { useNewTicketSound } from './useNewTicketSound';
+import { useScreenAwake } from './useScreenAwake';
+
+const MIN_CARD_WIDTH = 232;
+const MINUTE_MS = 60_000;
+
+const keyOf = (card) => card.key;
+const renderCard = ({ item }) => <TicketCard card={item} />;
+
+/** The cards by the server's clock. Time alone redraws them only when one of them expires. */
+function useKitchenCards() {
+  const orders = useTill((till) => till.orders);
+  const cardsAt = useMemo(() => {
+    let last;
+    return (nowMs) => {
+      const minute = Math.floor(nowMs / MINUTE_MS);
+      if (last?.minute === minute) return last.cards;
+      const cards = kitchenCards(Object.values(orders), nowMs);
+      const count = cards.cooking.length + cards.waiting.length;
+      last = { minute, count, cards: last?.count === count ? last.cards : cards };
+      return last.cards;
+    };
+  }, [orders]);
+  return useClock(cardsAt);
+}
+
+const Tickets = () => {
+  const { t } = useTranslation();
+  const { width, isWide } = useLayout();
+  const stations = useKitchen((kitchen) => kitchen.stations);
+  const { cooking, waiting } = useKitchenCards();
+  const cards = useMemo(
+    () =>
+      stations.length
+        ? cooking.filter(({ ticket }) => stations.includes(ticket.station))
+        : [...cooking, ...waiting],
+    [cooking, waiting, stations],
+  );
+  const unblockSound = useNewTicketSound(cooking, stations);
+  const columns = columnsFor(width - 2 * space.md - (isWide ? TO_MAKE_WIDTH + space.md : 0), MIN_CARD_WIDTH);
+
+  return (
+    <Screen dark header={<KitchenHeader cooking={cooking} unblockSound={unblockSound} />}>
+      {cards.length === 0 ? (
+        <EmptyState
+          dark
+          icon="flame-outline"
+          title={t('kitchen.empty.title')}
+          message={t('kitchen.empty.message')}
+        />
+      ) : (
+        <View style={isWide ? styles.beside : styles.above}>
+          <View style={styles.grid}>
+            <FlashList
+              key={columns}
+              data={cards}
+              numColumns={columns}
+              keyExtractor={keyOf}
+              renderItem={renderCard}
+              maintainVisibleContentPosition={NOT_ANCHORED}
+              contentContainerStyle={styles.cards}
+            />
+          </View>
+          <ToMake cards={cards} inRow={!isWide} />
+        </View>
+      )}
+    </Screen>
+  );
+};
+
+const KitchenDisplay = () => {
+  const loaded = useKitchen((kitchen) => kitchen.loaded);
+  useScreenAwake();
+  useEffect(() => {
+    if (!loaded) loadKitchenSettings();
+  }, [loaded]);
+  return loaded ? <Tickets /> : <Screen dark />;
+};
 
 export default KitchenDisplay;
+
+// A recalled ticket returns to the front, and must not be scrolled out of view.
+const NOT_ANCHORED = { disabled: true };
+
+const styles = StyleSheet.create({
+  beside: { flex: 1, flexDirection: 'row' },
+  above: { flex: 1, flexDirection: 'column-reverse' },
+  grid: { flex: 1 },
+  cards: { padding: space.md / 2 },
+});
