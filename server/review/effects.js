@@ -14,7 +14,7 @@ function curedBy({ type, order, command, payment, tender }) {
 }
 
 export default async function keepReviews(effects, work) {
-  let hasChanged = false;
+  let closedCount = 0;
   for (const effect of effects) {
     const cured = curedBy(effect);
     if (!cured) continue;
@@ -23,9 +23,9 @@ export default async function keepReviews(effects, work) {
       eb.and([eb.and({ orderId: effect.order.id, ...subject }), eb('reason', 'in', reasons)]);
     const { approvedBy, staffId } = effect.command;
     const outcome = { resolution: 'settled', resolvedBy: approvedBy ?? staffId };
-    hasChanged = (await closeReviews(work.branch.id, filter, outcome)) || hasChanged;
+    closedCount += await closeReviews(work.branch.id, filter, outcome);
   }
   const raised = effects.filter(({ type }) => type === 'review');
   if (raised.length > 0) await addReviews(work.branch.id, raised);
-  if (hasChanged || raised.length > 0) await announceOpenCount(work);
+  if (closedCount + raised.length > 0) await announceOpenCount(work);
 }

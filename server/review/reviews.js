@@ -47,7 +47,7 @@ export async function addReviews(branchId, effects) {
   }
 }
 
-/** Closes the branch's open entries that `filter` picks, and says whether there were any. */
+/** Closes the branch's open entries that `filter` picks, and counts them. */
 export async function closeReviews(branchId, filter, { resolution, resolvedBy = null, note = null }) {
   const closed = await db()
     .updateTable('reviews')
@@ -57,5 +57,5 @@ export async function closeReviews(branchId, filter, { resolution, resolvedBy = 
     .where(filter)
     .returning('id')
     .execute();
-  return closed.length > 0;
+  return closed.length;
 }
