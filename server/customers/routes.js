@@ -67,6 +67,11 @@ export function routes(app) {
     async ({ params, query }) => pointEntries((await requireCustomer(params.id)).id, query),
   );
 
+  app.get('/customers/:id/addresses', described("A customer's addresses, newest first"), async ({ params }) => ({
+    data: await addressesOf((await requireCustomer(params.id)).id),
+    next: null,
+  }));
+
   app.post(
     '/customers/:id/addresses',
     described('Add an address', { body: addressSchema.extend(withId) }),

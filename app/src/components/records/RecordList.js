@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { errorText } from '../../services/toasts';
 import { space } from '../../styles/tokens';
 import { Button } from '../Button';
@@ -13,9 +12,7 @@ import { EmptyState, Loaded, LoadingState } from '../States';
 import { CardGrid } from './CardGrid';
 import { RecordCard } from './RecordCard';
 import { RecordForm } from './RecordForm';
-import { useRecordPages } from './useRecords';
-
-const SEARCH_PAUSE_MS = 120;
+import { useRecordPages, useSearchText } from './useRecords';
 
 /**
  * The paged list at `path` with `params`, and the form that adds to it, edits it and deletes from it.
@@ -40,7 +37,7 @@ export const RecordList = ({
 }) => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed.trim(), SEARCH_PAUSE_MS);
+  const search = useSearchText(typed);
   const [editing, setEditing] = useState(null);
   const query = useRecordPages(path, params, search);
   const { refetch } = query;

@@ -1,8 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 
 const PAGE_SIZE = 50;
+const SEARCH_PAUSE_MS = 120;
 const LARGEST_PAGE_SIZE = 500;
 
 const read = async (path, params, signal) => (await api.get(path, { params, signal })).data;
@@ -11,7 +13,7 @@ const read = async (path, params, signal) => (await api.get(path, { params, sign
 export const refreshRecords = () => void queryClient.invalidateQueries({ queryKey: ['records'] });
 
 /** A `{data, next}` list, a page at a time. `data` is the rows so far. */
-export function useRecordPages(path, params, search = '') {
+export function useRecordPages(path, params, search = '', options = {}) {
   const list = JSON.stringify([path, params]);
   return useInfiniteQuery({
     queryKey: ['records', 'pages', list, search],
@@ -21,9 +23,13 @@ export function useRecordPages(path, params, search = '') {
     getNextPageParam: (page) => page.next,
     select: rowsOf,
     // The last search stays in view while the next one loads. Another branch's rows must not.
-    placeholderData: (rows, query) => (query?.queryKey[2] === list ? keepPreviousData(rows) : undefined),
+    placeholderData: (rows, query) => (query?.queryKey[2] === list ? rows : undefined),
+    ...options,
   });
 }
+
+/** What was typed, once typing pauses. */
+export const useSearchText = (typed) => useDebounce(typed.trim(), SEARCH_PAUSE_MS)[0];
 
 const rowsOf = ({ pages }) => pages.flatMap((page) => page.data);
 

@@ -1,1 +1,53 @@
-export default {};
+export default {
+  add: 'Add customer',
+  search: 'Search by name or phone',
+  empty: 'No customers yet',
+  emptyHint: 'Add a customer to keep their addresses, orders and points.',
+  phone: 'Phone',
+  phoneHint: 'For another country, start with +.',
+  email: 'Email (optional)',
+  deleteMessage:
+    'Their name, phone, email and addresses are erased, from past orders too, and their points are lost. The sales stay. This cannot be undone.',
+  part: { orders: 'Order history', addresses: 'Addresses', points: 'Points' },
+  address: {
+    add: 'Add address',
+    line: 'Street and building',
+    area: 'Area',
+    label: 'Label, such as Home',
+    notes: 'Notes for the driver',
+    empty: 'No addresses yet',
+    emptyHint: 'Add one to deliver to this customer.',
+  },
+  orders: { empty: 'No orders yet', emptyHint: 'Attach this customer to an order, and it appears here.' },
+  points: {
+    balance_one: '{{count}} point ({{currency}})',
+    balance_other: '{{count}} points ({{currency}})',
+    empty: 'No points yet',
+    emptyHint: 'Each whole unit paid earns a point, and 100 points take one unit off an order.',
+    reason: {
+      earned: 'Earned',
+      redeemed: 'Redeemed',
+      returned: 'Given back',
+      refunded: 'Removed by a refund',
+    },
+  },
+  picker: {
+    title: 'Choose a customer',
+    addressTitle: 'Choose an address',
+    callerNumber: "Caller's number",
+    another: 'Another customer',
+    addHint: 'Use Add customer for someone new.',
+    offline:
+      "Only customers on this till's orders can be found right now. Add anyone else: a known number joins its customer later.",
+    offlineAddresses: 'Saved addresses cannot be loaded right now. You can still add one.',
+  },
+  errors: {
+    phone_invalid: 'Check the number. For another country, start with + and its code.',
+    phone_taken: 'Another customer has this number.',
+    customer_not_found: 'This customer no longer exists.',
+    address_not_found: 'This address no longer exists.',
+    customer_has_open_order: 'This customer has an unfinished order. Finish or void it first.',
+    too_many_addresses: 'This customer has too many addresses. Delete one first.',
+    points_insufficient: 'The customer does not have enough points.',
+  },
+};
