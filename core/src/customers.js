@@ -11,7 +11,8 @@ export const customerSearchKey = ({ name, phone, email }) =>
 
 /** The pieces that a customer's search key must all hold. */
 export function customerSearchWords(typed) {
-  if (!looksLikePhone(typed)) return foldForSearch(typed).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+  if (!looksLikePhone(typed))
+    return foldForSearch(typed).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
   // The zeros dialled before a country or area code are not part of the stored number.
   const digits = asciiDigits(typed).replace('(0)', '').replace(/\D/g, '');
   return [digits.replace(/^0{1,2}(?=\d)/, '')];

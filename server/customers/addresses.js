@@ -27,7 +27,9 @@ export const findAddress = async (customerId, id) =>
 export async function addAddress(customerId, { id = randomUUID(), ...address }) {
   const details = detailsOf(address);
   const known = await addressesOf(customerId);
-  const repeated = known.find((old) => old.id === id && DETAILS.every((field) => old[field] === details[field]));
+  const repeated = known.find(
+    (old) => old.id === id && DETAILS.every((field) => old[field] === details[field]),
+  );
   if (repeated) return repeated;
   if (known.length >= MAX_ADDRESSES) {
     refuse('too_many_addresses', `A customer can have ${MAX_ADDRESSES} addresses. Delete one first.`);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addressOnOrder, customerOnOrder, customerSearchKey } from '@cloud-pos/core/customers';
-import { toE164 } from '@cloud-pos/core/phone';
+import { parsePhone } from '@cloud-pos/core/phone';
 import { refuse, refuseField } from '@cloud-pos/core/refusal';
 import { db, lock, transaction } from '../db/index.js';
 import { now } from '../runtime.js';
@@ -27,7 +27,8 @@ export const mainIdOf = (id) =>
 export const idsOfCustomer = (id) =>
   mainIdOf(id).unionAll(db().selectFrom('customers').select('id').where('mergedInto', '=', mainIdOf(id)));
 
-const selectCustomer = (id) => selectCustomers().where('id', '=', mainIdOf(id)).where('deletedAt', 'is', null);
+const selectCustomer = (id) =>
+  selectCustomers().where('id', '=', mainIdOf(id)).where('deletedAt', 'is', null);
 const orRefuse = (customer) => customer ?? refuse('customer_not_found', 'There is no such customer.');
 
 export const requireCustomer = async (id) => orRefuse(await selectCustomer(id).executeTakeFirst());
@@ -47,11 +48,15 @@ export const homeBranch = (branchId) =>
     .limit(1)
     .executeTakeFirst();
 
-const phoneOrNull = async (typed, branchId) => toE164(typed, (await homeBranch(branchId))?.phoneCountry);
+const phoneOrNull = async (typed, branchId) => parsePhone(typed, (await homeBranch(branchId))?.phoneCountry);
 
 export const readPhone = async (typed, branchId) =>
   (await phoneOrNull(typed, branchId)) ??
-  refuseField('phone', 'phone_invalid', 'This is no phone number. For another country, start with + and its code.');
+  refuseField(
+    'phone',
+    'phone_invalid',
+    'This is no phone number. For another country, start with + and its code.',
+  );
 
 /** Gives undefined where the id or the phone number is taken. */
 const insertRow = (row) =>
@@ -66,7 +71,8 @@ const insertCustomer = (customer) => insertRow({ ...customer, search: customerSe
 
 /** The new customer, or else whoever has the phone number already. */
 const insertOrFind = async (customer) =>
-  (await insertCustomer(customer)) ?? selectCustomers().where('phone', '=', customer.phone).executeTakeFirst();
+  (await insertCustomer(customer)) ??
+  selectCustomers().where('phone', '=', customer.phone).executeTakeFirst();
 
 export async function createCustomer({ id = randomUUID(), name, phone, email = null }) {
   const created = await insertCustomer({ id, name, phone, email });
@@ -92,7 +98,9 @@ export const updateCustomer = (id, changes) =>
       .where('id', '=', stored.id)
       .returning(CUSTOMER_COLUMNS)
       .executeTakeFirst()
-      .catch((error) => (UNIQUE_VIOLATIONS.includes(error.code) ? refusePhoneTaken() : Promise.reject(error)));
+      .catch((error) =>
+        UNIQUE_VIOLATIONS.includes(error.code) ? refusePhoneTaken() : Promise.reject(error),
+      );
   });
 
 /** `{customer, address}` as an order carries them. */
@@ -107,7 +115,12 @@ export async function findOrCreateCustomer({ name, phone: typed, email = null, a
   if (!name && !typed && !address) return { customer: null, address: null };
   const phone = typed ? await phoneOrNull(typed, branchId) : null;
   return transaction(async () => {
-    const stored = await insertOrFind({ id: randomUUID(), name: name || phone || typed || address.line.slice(0, 120), phone, email });
+    const stored = await insertOrFind({
+      id: randomUUID(),
+      name: name || phone || typed || address.line.slice(0, 120),
+      phone,
+      email,
+    });
     return {
       customer: customerOnOrder({ ...stored, phone: phone ?? typed?.slice(0, MAX_PHONE_ON_ORDER) ?? null }),
       address: address ? addressOnOrder(await rememberAddress(stored.id, address)) : null,

@@ -4,7 +4,14 @@ import * as z from 'zod';
 import { pageQuery } from '../http/paging.js';
 import { balancesOf, pointEntries } from '../loyalty/points.js';
 import { addAddress, addressesOf, deleteAddress, updateAddress } from './addresses.js';
-import { createCustomer, homeBranch, readPhone, requireCustomer, updateCustomer, withCustomer } from './customers.js';
+import {
+  createCustomer,
+  homeBranch,
+  readPhone,
+  requireCustomer,
+  updateCustomer,
+  withCustomer,
+} from './customers.js';
 import { deleteCustomer } from './erase.js';
 import { searchCustomers } from './search.js';
 
@@ -27,7 +34,10 @@ async function customerIn({ caller, body: { branchId = caller.branchId, ...custo
 }
 
 export function routes(app) {
-  const described = (summary, schema) => ({ rule: { right: 'customers.manage' }, schema: { summary, ...schema } });
+  const described = (summary, schema) => ({
+    rule: { right: 'customers.manage' },
+    schema: { summary, ...schema },
+  });
 
   app.get(
     '/customers',
@@ -57,8 +67,10 @@ export function routes(app) {
     async (request) => updateCustomer(request.params.id, await customerIn(request)),
   );
 
-  app.delete('/customers/:id', described("Erase a customer's personal details, and keep their sales"), ({ params }) =>
-    deleteCustomer(params.id),
+  app.delete(
+    '/customers/:id',
+    described("Erase a customer's personal details, and keep their sales"),
+    ({ params }) => deleteCustomer(params.id),
   );
 
   app.get(
@@ -67,10 +79,14 @@ export function routes(app) {
     async ({ params, query }) => pointEntries((await requireCustomer(params.id)).id, query),
   );
 
-  app.get('/customers/:id/addresses', described("A customer's addresses, newest first"), async ({ params }) => ({
-    data: await addressesOf((await requireCustomer(params.id)).id),
-    next: null,
-  }));
+  app.get(
+    '/customers/:id/addresses',
+    described("A customer's addresses, newest first"),
+    async ({ params }) => ({
+      data: await addressesOf((await requireCustomer(params.id)).id),
+      next: null,
+    }),
+  );
 
   app.post(
     '/customers/:id/addresses',
@@ -81,7 +97,8 @@ export function routes(app) {
   app.patch(
     '/customers/:id/addresses/:addressId',
     described('Change an address', { body: addressSchema.partial() }),
-    ({ params, body }) => withCustomer(params.id, (customer) => updateAddress(customer.id, params.addressId, body)),
+    ({ params, body }) =>
+      withCustomer(params.id, (customer) => updateAddress(customer.id, params.addressId, body)),
   );
 
   app.delete('/customers/:id/addresses/:addressId', described('Delete an address'), ({ params }) =>

@@ -31,7 +31,11 @@ async function addToBalance(entries) {
   let balance = after.points - change;
   for (const { points, reason } of entries) {
     if (reason === 'redeemed' && balance + points < 0) {
-      refuseField('points', 'points_insufficient', `The customer has only ${Math.max(balance, 0)} points left.`);
+      refuseField(
+        'points',
+        'points_insufficient',
+        `The customer has only ${Math.max(balance, 0)} points left.`,
+      );
     }
     balance += points;
   }

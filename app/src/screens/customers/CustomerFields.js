@@ -11,7 +11,12 @@ export const NameAndPhoneFields = ({ control }) => {
   return (
     <FieldRow>
       <TextField control={control} name="name" label={t('common.name')} autoCapitalize="words" />
-      <PhoneField control={control} name="phone" label={t('customers.phone')} hint={t('customers.phoneHint')} />
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t('customers.phone')}
+        hint={t('customers.phoneHint')}
+      />
     </FieldRow>
   );
 };

@@ -2,11 +2,26 @@ import { addressOnOrder, customerOnOrder } from '@cloud-pos/core/customers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, EmptyState, ListRow, LoadingState, LtrText, Notice, SearchBox, Sheet } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  LoadingState,
+  LtrText,
+  Notice,
+  SearchBox,
+  Sheet,
+} from '../../components';
 import { useAllRecords, useRecordPages, useSearchText } from '../../components/records';
 import { useTill } from '../../stores/tillStore';
 import { addressText } from './CustomerFields';
-import { addressesOnOrders, customersOnTill, distinct, matchesSearch, queuedAddresses } from './knownCustomers';
+import {
+  addressesOnOrders,
+  customersOnTill,
+  distinct,
+  matchesSearch,
+  queuedAddresses,
+} from './knownCustomers';
 import { NewAddressForm, NewCustomerForm } from './TillForms';
 
 const Choices = ({ children, isLoading, empty }) => (
@@ -48,7 +63,12 @@ const CustomerChoices = ({ typed, onType, isPhoneOrder, onChoose }) => {
         }}
       >
         {customers.map((customer) => (
-          <ListRow key={customer.id} icon="person-outline" label={customer.name} onPress={() => onChoose(customerOnOrder(customer))}>
+          <ListRow
+            key={customer.id}
+            icon="person-outline"
+            label={customer.name}
+            onPress={() => onChoose(customerOnOrder(customer))}
+          >
             <LtrText color="textSoft">{customer.phone}</LtrText>
           </ListRow>
         ))}
@@ -66,10 +86,16 @@ const AddressChoices = ({ customer, onPick }) => {
 
   return (
     <>
-      {(!till.online || query.isError) && <Notice tone="warning" message={t('customers.picker.offlineAddresses')} />}
+      {(!till.online || query.isError) && (
+        <Notice tone="warning" message={t('customers.picker.offlineAddresses')} />
+      )}
       <Choices
         isLoading={query.isFetching}
-        empty={{ icon: 'location-outline', title: t('customers.address.empty'), message: t('customers.address.emptyHint') }}
+        empty={{
+          icon: 'location-outline',
+          title: t('customers.address.empty'),
+          message: t('customers.address.emptyHint'),
+        }}
       >
         {addresses.map((address) => (
           <ListRow
@@ -90,16 +116,27 @@ const OpenPicker = ({ customer: given = null, withAddress, isPhoneOrder, onPick,
   const [typed, setTyped] = useState('');
   const [customer, setCustomer] = useState(withAddress ? given : null);
   const [adding, setAdding] = useState(false);
-  const choose = (chosen) => (withAddress ? setCustomer(chosen) : onPick({ customer: chosen, address: null }));
+  const choose = (chosen) =>
+    withAddress ? setCustomer(chosen) : onPick({ customer: chosen, address: null });
   const form = { onPick, onClose: () => setAdding(false) };
 
   const footer = (
     <>
-      {customer && <Button variant="text" label={t('customers.picker.another')} onPress={() => setCustomer(null)} />}
-      {customer && isPhoneOrder && (
-        <Button variant="outline" label={t('common.orderType.pickup')} onPress={() => onPick({ customer, address: null })} />
+      {customer && (
+        <Button variant="text" label={t('customers.picker.another')} onPress={() => setCustomer(null)} />
       )}
-      <Button icon="add" label={t(customer ? 'customers.address.add' : 'customers.add')} onPress={() => setAdding(true)} />
+      {customer && isPhoneOrder && (
+        <Button
+          variant="outline"
+          label={t('common.orderType.pickup')}
+          onPress={() => onPick({ customer, address: null })}
+        />
+      )}
+      <Button
+        icon="add"
+        label={t(customer ? 'customers.address.add' : 'customers.add')}
+        onPress={() => setAdding(true)}
+      />
     </>
   );
 

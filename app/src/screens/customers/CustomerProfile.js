@@ -49,7 +49,11 @@ const Addresses = ({ customerId }) => {
         title: addressText(address),
         detail: [address.label, address.notes].filter(Boolean).join(' · '),
       })}
-      form={{ schema: addressSchema, blank: BLANK_ADDRESS, fields: ({ control }) => <AddressFields control={control} /> }}
+      form={{
+        schema: addressSchema,
+        blank: BLANK_ADDRESS,
+        fields: ({ control }) => <AddressFields control={control} />,
+      }}
     />
   );
 };
@@ -85,12 +89,26 @@ export const CustomerProfile = ({ listed, onClose }) => {
       <Row gap="md" style={styles.profile}>
         <Row wrap gap="md" style={styles.facts}>
           <LtrText selectable>{customer.phone}</LtrText>
-          {customer.email ? <LtrText selectable color="secondary" style={styles.email}>{customer.email}</LtrText> : null}
+          {customer.email ? (
+            <LtrText selectable color="secondary" style={styles.email}>
+              {customer.email}
+            </LtrText>
+          ) : null}
           {customer.balances?.map(({ currency, points }) => (
-            <Badge key={currency} tone="warning" icon="star" label={t('customers.points.balance', { count: points, currency })} />
+            <Badge
+              key={currency}
+              tone="warning"
+              icon="star"
+              label={t('customers.points.balance', { count: points, currency })}
+            />
           ))}
         </Row>
-        <Button variant="outline" icon="create-outline" label={t('common.edit')} onPress={() => setEditing(true)} />
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => setEditing(true)}
+        />
       </Row>
       <InnerTabs
         tabs={Object.keys(PARTS).map((value) => ({ value, label: t(`customers.part.${value}`) }))}
@@ -101,7 +119,13 @@ export const CustomerProfile = ({ listed, onClose }) => {
         <Part customerId={customer.id} />
       </View>
       {editing && (
-        <RecordForm {...customerRecord(t)} record={customer} name={customer.name} onClose={() => setEditing(false)} onDeleted={onClose} />
+        <RecordForm
+          {...customerRecord(t)}
+          record={customer}
+          name={customer.name}
+          onClose={() => setEditing(false)}
+          onDeleted={onClose}
+        />
       )}
     </Sheet>
   );

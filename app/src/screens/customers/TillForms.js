@@ -1,5 +1,5 @@
 import { addressOnOrder, looksLikePhone } from '@cloud-pos/core/customers';
-import { toE164 } from '@cloud-pos/core/phone';
+import { parsePhone } from '@cloud-pos/core/phone';
 import { addressSchema, customerSchema } from '@cloud-pos/core/records/customers';
 import { refuseField } from '@cloud-pos/core/refusal';
 import { asciiDigits } from '@cloud-pos/core/text';
@@ -26,7 +26,8 @@ export const NewCustomerForm = ({ typed, withAddress, onPick, onClose }) => {
   const start = looksLikePhone(typed) ? { phone: asciiDigits(typed) } : { name: typed };
 
   const save = async (values) => {
-    const phone = toE164(values.phone, country) ?? refuseField('phone', 'phone_invalid', 'This is no phone number.');
+    const phone =
+      parsePhone(values.phone, country) ?? refuseField('phone', 'phone_invalid', 'This is no phone number.');
     const customer = { id: newId(), name: values.name, phone };
     const address = withAddress ? addressOnOrder({ ...values, id: newId() }) : null;
     await dispatchAll([

@@ -18,7 +18,15 @@ export const customerRecord = (t) => ({
     fields: ({ control }) => (
       <>
         <NameAndPhoneFields control={control} />
-        <TextField ltr nullable control={control} name="email" label={t('customers.email')} inputMode="email" autoCapitalize="none" />
+        <TextField
+          ltr
+          nullable
+          control={control}
+          name="email"
+          label={t('customers.email')}
+          inputMode="email"
+          autoCapitalize="none"
+        />
       </>
     ),
   },

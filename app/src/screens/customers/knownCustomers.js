@@ -15,7 +15,9 @@ export function matchesSearch(customer, typed) {
 /** The customers that a till can find without the server: those it has queued, and those on its orders. */
 export function customersOnTill({ orders, pending }, typed) {
   const onOrders = Object.values(orders).flatMap(({ customer }) => (customer?.name ? customer : []));
-  return [...queued(pending, 'customer.create'), ...onOrders].filter((customer) => matchesSearch(customer, typed));
+  return [...queued(pending, 'customer.create'), ...onOrders].filter((customer) =>
+    matchesSearch(customer, typed),
+  );
 }
 
 export const queuedAddresses = ({ pending }, customerId) =>

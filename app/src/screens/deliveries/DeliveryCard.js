@@ -10,7 +10,13 @@ import { space } from '../../styles/tokens';
 import { addressText } from '../customers/CustomerFields';
 import { changeDelivery } from './stages';
 
-const STATUS_TONES = { pending: 'warning', assigned: 'accent', pickedUp: 'info', delivered: 'success', failed: 'error' };
+const STATUS_TONES = {
+  pending: 'warning',
+  assigned: 'accent',
+  pickedUp: 'info',
+  delivered: 'success',
+  failed: 'error',
+};
 const NEXT_STATUS = { assigned: 'pickedUp', pickedUp: 'delivered' };
 
 const Eta = ({ delivery: { eta, status } }) => {
@@ -25,11 +31,15 @@ const NextStep = ({ order, onOpen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status } = order.delivery;
-  const step = (label, variant, onPress) => <Button label={label} variant={variant} style={styles.grow} onPress={onPress} />;
+  const step = (label, variant, onPress) => (
+    <Button label={label} variant={variant} style={styles.grow} onPress={onPress} />
+  );
 
   if (status === 'delivered') {
     if (order.paidAt !== null) return <View style={styles.grow} />;
-    return step(t('deliveries.collect'), 'success', () => navigation.navigate('Payment', { orderId: order.id }));
+    return step(t('deliveries.collect'), 'success', () =>
+      navigation.navigate('Payment', { orderId: order.id }),
+    );
   }
   const next = NEXT_STATUS[status];
   if (!next) return step(t('deliveries.assign'), 'primary', () => onOpen(order.id));
@@ -44,7 +54,9 @@ export const DeliveryCard = memo(function DeliveryCard({ order, onOpen }) {
   return (
     <Card style={styles.card}>
       <Row>
-        <LtrText bold size="title">{orderLabel(order)}</LtrText>
+        <LtrText bold size="title">
+          {orderLabel(order)}
+        </LtrText>
         <Text size="caption" color="textSoft" numberOfLines={1} style={styles.grow}>
           {t(`common.source.${order.source}`)}
         </Text>
@@ -52,8 +64,12 @@ export const DeliveryCard = memo(function DeliveryCard({ order, onOpen }) {
       </Row>
       <View style={styles.details}>
         <Row spread>
-          <Text bold numberOfLines={1} style={styles.shrink}>{customer?.name || t('deliveries.noCustomer')}</Text>
-          <LtrText selectable size="caption" color="textSoft">{customer?.phone}</LtrText>
+          <Text bold numberOfLines={1} style={styles.shrink}>
+            {customer?.name || t('deliveries.noCustomer')}
+          </Text>
+          <LtrText selectable size="caption" color="textSoft">
+            {customer?.phone}
+          </LtrText>
         </Row>
         <Text size="caption" color="textSoft" numberOfLines={2}>
           {address ? addressText(address) : t('deliveries.noAddress')}
@@ -67,7 +83,9 @@ export const DeliveryCard = memo(function DeliveryCard({ order, onOpen }) {
               label={t(`deliveries.kitchen.${order.kitchenStatus}`)}
             />
           )}
-          {delivery.driverName && <Badge icon="bicycle-outline" label={delivery.driverName} style={styles.driver} />}
+          {delivery.driverName && (
+            <Badge icon="bicycle-outline" label={delivery.driverName} style={styles.driver} />
+          )}
           {delivery.eta !== null && <Eta delivery={delivery} />}
         </Row>
       </View>

@@ -20,14 +20,22 @@ const DeliveryList = ({ navigation }) => {
   const [openedId, setOpenedId] = useState(null);
   const byStage = useMemo(() => deliveriesByStage(Object.values(orders)), [orders]);
 
-  const phoneOrder = { icon: 'call-outline', label: t('deliveries.phoneOrder'), onPress: () => setAnswering(true) };
+  const phoneOrder = {
+    icon: 'call-outline',
+    label: t('deliveries.phoneOrder'),
+    onPress: () => setAnswering(true),
+  };
   const startOrder = ({ customer, address }) => {
     setAnswering(false);
     const draft = { type: address ? 'delivery' : 'pickup', customer, address, source: 'callCentre' };
     navigation.navigate('OrderEditor', { draft });
   };
 
-  const tabs = STAGES.map((value) => ({ value, label: t(`deliveries.stage.${value}`), count: byStage[value].length }));
+  const tabs = STAGES.map((value) => ({
+    value,
+    label: t(`deliveries.stage.${value}`),
+    count: byStage[value].length,
+  }));
   if (canEditDrivers) tabs.push({ value: 'drivers', label: t('deliveries.drivers.title') });
 
   const body = () => {
@@ -51,8 +59,16 @@ const DeliveryList = ({ navigation }) => {
     <Screen header={<TabHeader title={t('common.tab.Deliveries')} action={<Button {...phoneOrder} />} />}>
       <InnerTabs tabs={tabs} value={tab} onChange={setTab} />
       {body()}
-      <CustomerPicker withAddress isPhoneOrder visible={isAnswering} onPick={startOrder} onClose={() => setAnswering(false)} />
-      {orders[openedId]?.delivery && <DeliverySheet order={orders[openedId]} onClose={() => setOpenedId(null)} />}
+      <CustomerPicker
+        withAddress
+        isPhoneOrder
+        visible={isAnswering}
+        onPick={startOrder}
+        onClose={() => setAnswering(false)}
+      />
+      {orders[openedId]?.delivery && (
+        <DeliverySheet order={orders[openedId]} onClose={() => setOpenedId(null)} />
+      )}
     </Screen>
   );
 };

@@ -36,11 +36,20 @@ const Dispatch = ({ order }) => {
             // After a failure, choosing the same driver sends them out again.
             const isChosen = id === driverId && status !== 'failed';
             const driver = isChosen ? null : { id, name };
-            return <Pill key={id} label={name} selected={isChosen} onPress={() => changeDelivery(order, { driver })} />;
+            return (
+              <Pill
+                key={id}
+                label={name}
+                selected={isChosen}
+                onPress={() => changeDelivery(order, { driver })}
+              />
+            );
           })}
         </Row>
       </Field>
-      <Field label={eta === null ? t('deliveries.arrivesIn') : t('deliveries.due', { time: formatTime(eta) })}>
+      <Field
+        label={eta === null ? t('deliveries.arrivesIn') : t('deliveries.due', { time: formatTime(eta) })}
+      >
         <Row wrap>
           {ETA_MINUTES.map((minutes) => (
             <Pill
@@ -54,7 +63,12 @@ const Dispatch = ({ order }) => {
       <Field label={t('deliveries.statusLabel')}>
         <Row wrap>
           {MARKS.map((next) => (
-            <Pill key={next} label={t(`deliveries.status.${next}`)} selected={next === status} onPress={() => mark(next)} />
+            <Pill
+              key={next}
+              label={t(`deliveries.status.${next}`)}
+              selected={next === status}
+              onPress={() => mark(next)}
+            />
           ))}
         </Row>
       </Field>
@@ -75,19 +89,34 @@ export const DeliverySheet = ({ order, onClose }) => {
 
   const footer = (
     <>
-      <Button variant="outline" label={t('deliveries.openOrder')} onPress={() => open(isPaid ? 'OrderDetail' : 'OrderEditor')} />
-      {!isPaid && <Button variant="outline" label={t('deliveries.collect')} onPress={() => open('Payment')} />}
+      <Button
+        variant="outline"
+        label={t('deliveries.openOrder')}
+        onPress={() => open(isPaid ? 'OrderDetail' : 'OrderEditor')}
+      />
+      {!isPaid && (
+        <Button variant="outline" label={t('deliveries.collect')} onPress={() => open('Payment')} />
+      )}
       <Button label={t('common.done')} onPress={onClose} />
     </>
   );
 
   return (
-    <Sheet title={t('deliveries.details', { order: orderLabel(order) })} subtitle={customer?.name} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t('deliveries.details', { order: orderLabel(order) })}
+      subtitle={customer?.name}
+      footer={footer}
+      onClose={onClose}
+    >
       <Text selectable>
-        {address ? [addressText(address), address.notes].filter(Boolean).join('\n') : t('deliveries.noAddress')}
+        {address
+          ? [addressText(address), address.notes].filter(Boolean).join('\n')
+          : t('deliveries.noAddress')}
       </Text>
       {delivery.status === 'delivered' ? (
-        <Text bold color="successStrong">{t('deliveries.status.delivered')}</Text>
+        <Text bold color="successStrong">
+          {t('deliveries.status.delivered')}
+        </Text>
       ) : (
         <Dispatch order={order} />
       )}

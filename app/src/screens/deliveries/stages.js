@@ -21,4 +21,5 @@ export function deliveriesByStage(orders) {
   };
 }
 
-export const changeDelivery = (order, changes) => dispatch('delivery.update', order.id, changes).catch(showError);
+export const changeDelivery = (order, changes) =>
+  dispatch('delivery.update', order.id, changes).catch(showError);
