@@ -28,7 +28,7 @@ export const idsOfCustomer = (id) =>
   mainIdOf(id).unionAll(db().selectFrom('customers').select('id').where('mergedInto', '=', mainIdOf(id)));
 
 const selectCustomer = (id) =>
-  selectCustomers().where('id', '=', mainIdOf(id)).where('deletedAt', 'is', null);
+  selectCustomers().where('id', '=', mainIdOf(id)).where('archivedAt', 'is', null);
 const orRefuse = (customer) => customer ?? refuse('customer_not_found', 'There is no such customer.');
 
 export const requireCustomer = async (id) => orRefuse(await selectCustomer(id).executeTakeFirst());

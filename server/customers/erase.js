@@ -31,7 +31,7 @@ export async function deleteCustomer(id) {
     await db().deleteFrom('addresses').where('customerId', '=', customer.id).execute();
     return db()
       .updateTable('customers')
-      .set({ name: '', phone: null, email: null, search: null, deletedAt: now(), forgottenOrders: -1 })
+      .set({ name: '', phone: null, email: null, search: null, archivedAt: now(), forgottenOrders: -1 })
       .where('id', 'in', idsOfCustomer(id))
       .returning('id')
       .execute();

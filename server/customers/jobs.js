@@ -11,7 +11,7 @@ async function forgetInLateOrders() {
     db()
       .selectFrom('customers')
       .select(['accountId', 'id'])
-      .where('deletedAt', '>', now() - WATCH_MS)
+      .where('archivedAt', '>', now() - WATCH_MS)
       .where('forgottenOrders', '<>', (eb) =>
         eb
           .selectFrom('orders')

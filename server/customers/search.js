@@ -1,15 +1,16 @@
 import { customerSearchWords } from '@cloud-pos/core/customers';
-import { sql } from 'kysely';
 import { db } from '../db/index.js';
 import { fetchPage } from '../http/paging.js';
+import { holdsText } from '../records/search.js';
 import { CUSTOMER_COLUMNS } from './customers.js';
-
-const holding = (word) => sql`search like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
 /** A page of customers in order of name. The search reads the index alone, and then only the page's rows. */
 export async function searchCustomers({ q = '', ...page }) {
   const listed = db().selectFrom('customers').select(['search', 'id']).where('search', 'is not', null);
-  const matching = customerSearchWords(q).reduce((query, word) => query.where(holding(word)), listed);
+  const matching = customerSearchWords(q).reduce(
+    (query, word) => query.where(holdsText('search', word)),
+    listed,
+  );
   const { data: matches, next } = await fetchPage(matching, page, { search: 'text', id: 'text' });
   if (matches.length === 0) return { data: [], next };
 

@@ -10,13 +10,13 @@ export async function up({ createIndex, createTable }) {
       search: 'text?',
       mergedInto: 'text?',
       createdAt: 'integer',
-      deletedAt: 'integer?',
+      archivedAt: 'integer?',
       forgottenOrders: 'integer=0',
     },
     { indexes: [['search', 'id']], unique: [['phone']] },
   );
   await createIndex('customers', ['mergedInto'], { where: 'merged_into is not null' });
-  await createIndex('customers', ['deletedAt'], { global: true, where: 'deleted_at is not null' });
+  await createIndex('customers', ['archivedAt'], { global: true, where: 'archived_at is not null' });
   await createTable(
     'addresses',
     {
