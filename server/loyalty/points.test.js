@@ -42,7 +42,7 @@ test('points are earned, redeemed and given back as entries that add up to the b
 });
 
 test('tills in two branches cannot spend the same points at once', async () => {
-  const { shop, order, customerAt, redeem } = await openWithRegular();
+  const { shop, customerId, order, customerAt, redeem } = await openWithRegular();
   const orders = [];
   for (let index = 0; index < 8; index += 1)
     orders.push(await order(index % 2 ? shop.branch : shop.otherBranch));
@@ -51,7 +51,9 @@ test('tills in two branches cannot spend the same points at once', async () => {
   expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
   expect(answers.filter(({ body }) => body.code === 'points_insufficient')).toHaveLength(7);
   expect((await customerAt()).points).toBe(50);
-  const totals = (await shop.owner.get('/orders?status=open')).data.map(({ total }) => total);
+  const totals = (await shop.owner.get(`/orders?status=open&customerId=${customerId}`)).data.map(
+    ({ total }) => total,
+  );
   expect(totals.sort()).toEqual([1000, ...Array(7).fill(2000)]);
 });
 
