@@ -91,3 +91,5 @@ export function setActingStaff(staffId) {
 export function setCanPrint(canPrint) {
   actor.canPrint = canPrint;
 }
+
+export const getCanPrint = () => actor.canPrint;
