@@ -4,10 +4,10 @@ import { pairedSession } from '../support/shop.js';
 
 const MINUTE_MS = 60_000;
 
-/** A till without a screen, in the demo's second branch. Offline it can make orders in the past. */
+/** A till without a screen. Offline it can make orders in the past. */
 function startWaiter({ server, demo }) {
   async function pairTerminal() {
-    const { terminal } = await pairedSession(demo, { branch: demo.otherBranch });
+    const { terminal } = await pairedSession(demo);
     const signIn = async (role) =>
       (
         await server
@@ -72,7 +72,6 @@ const filledStages = new WeakSet();
 export default [
   {
     name: 'kitchen',
-    branch: 'otherBranch',
     docs: { 'en-1280x800': 'kitchen.png' },
     async show(till, stage) {
       if (!filledStages.has(stage.server)) await fillKitchen(stage);
