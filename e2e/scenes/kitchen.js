@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import Database from 'better-sqlite3';
+import { loadConfig } from '../../server/config.js';
 import { startTill } from '../../server/sync/testing/till.js';
 import { pairedSession } from '../support/shop.js';
 
@@ -8,6 +10,10 @@ const MINUTE_MS = 60_000;
 function startWaiter({ server, demo }) {
   async function pairTerminal() {
     const { terminal } = await pairedSession(demo);
+    // The server believes no time from before a terminal was paired.
+    const database = new Database(loadConfig({ DATA_DIR: server.dataDir }).sqliteFile);
+    database.prepare('update terminals set created_at = created_at - ?').run(60 * MINUTE_MS);
+    database.close();
     const signIn = async (role) =>
       (
         await server

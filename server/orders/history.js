@@ -1,6 +1,7 @@
 import { foldForSearch } from '@cloud-pos/core/text';
 import { sql } from 'kysely';
 import { withinReach } from '../branches/reach.js';
+import { idsOfCustomer } from '../customers/customers.js';
 import { db } from '../db/index.js';
 import { fetchPage } from '../http/paging.js';
 import { orderOf } from './store.js';
@@ -23,10 +24,11 @@ export async function listOrders(caller, { branchId, customerId, status, type, f
     branchId && !customerId
       ? { businessDay: 'text', number: 'integer' }
       : { createdAt: 'integer', id: 'text' };
-  const filters = Object.entries({ branchId, customerId, status, type }).filter(([, value]) => value);
+  const filters = Object.entries({ branchId, status, type }).filter(([, value]) => value);
   const query = withinReach(db().selectFrom('orders'), caller)
     .select([...Object.keys(orderBy), 'document'])
     .where((eb) => eb.and({ ...Object.fromEntries(filters), discarded: 0 }))
+    .$if(Boolean(customerId), (orders) => orders.where('customerId', 'in', idsOfCustomer(customerId)))
     .$if(Boolean(from), (orders) => orders.where('businessDay', '>=', from))
     .$if(Boolean(to), (orders) => orders.where('businessDay', '<=', to))
     .$if(Boolean(q), (orders) => orders.where((eb) => matching(eb, q)));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildLine, findExchange, runningPromotions } from '@cloud-pos/core/menu';
 import { sameDecimal } from '@cloud-pos/core/money';
 import { refuseField } from '@cloud-pos/core/refusal';
-import { db } from '../db/index.js';
+import { customerForOrder } from '../customers/customers.js';
 import { now } from '../runtime.js';
 
 // REST callers name things by id. These turn the ids into the copies that commands carry, at today's prices.
@@ -35,34 +35,16 @@ function tableFrom(menu, tableId) {
   return { id: table.id, label: table.label };
 }
 
-async function customerFrom(customerId) {
-  const customer = await db()
-    .selectFrom('customers')
-    .select(['id', 'name', 'phone'])
-    .where('id', '=', customerId)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirst();
-  return customer ?? refuseField('customerId', 'customer_unknown', 'There is no such customer.');
-}
-
-async function addressFrom(id, customerId = '') {
-  const address = await db()
-    .selectFrom('addresses')
-    .select(['id', 'label', 'line', 'area', 'notes'])
-    .where((eb) => eb.and({ id, customerId }))
-    .executeTakeFirst();
-  return (
-    address ?? refuseField('addressId', 'address_unknown', "That is not one of the customer's addresses.")
-  );
-}
-
 /** An absent id leaves its detail alone, and a null one clears it. */
 export async function detailsFrom(menu, input, order) {
   const { type, tableId, customerId, addressId, vehicleNote, pickupAt, note, billRequested } = input;
+  const guestId = customerId === undefined ? order?.customerId : customerId;
+  if (addressId && !guestId) refuseField('addressId', 'customer_required', 'An address needs its customer.');
+  const guest = (customerId || addressId) && (await customerForOrder(guestId, addressId));
   return {
     ...{ type, vehicleNote, pickupAt, note, billRequested },
     table: tableId && tableFrom(menu, tableId),
-    customer: customerId && (await customerFrom(customerId)),
-    address: addressId && (await addressFrom(addressId, customerId ?? order?.customerId ?? undefined)),
+    customer: customerId && guest.customer,
+    address: addressId && guest.address,
   };
 }

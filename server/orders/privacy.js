@@ -3,40 +3,41 @@ import { inBranch } from './execute.js';
 
 const IDS_PER_QUERY = 200;
 
-/** The order without anything that says who the customer was or where they live. */
-function anonymous(order, customerId) {
-  const notes = order.notes.filter(({ attempted }) => attempted?.customer?.id !== customerId);
-  if (order.customer?.id !== customerId) return { ...order, notes };
-  return {
-    ...order,
-    customer: { id: customerId, name: '', phone: null },
-    address: null,
-    addressId: null,
-    vehicleNote: null,
-    note: null,
-    notes: notes.filter(({ command }) => command !== 'order.update'),
-  };
+/** The JSON without who the customer was or where they live, in every order and command that it holds. */
+function anonymous(json, customerId) {
+  return JSON.parse(json, (_, value) => {
+    const { id, customerId: owner } = value?.data ?? {};
+    const isTheirs = value?.type === 'customer.create' ? id === customerId : owner === customerId;
+    if (isTheirs) return { ...value, data: { id } };
+    if (value?.customer?.id !== customerId) return value;
+    return {
+      ...value,
+      ...{ address: null, addressId: null, vehicleNote: null, note: null },
+      customer: { id: customerId, name: '', phone: null },
+      notes: value.notes?.filter(({ command }) => command !== 'order.update'),
+    };
+  });
 }
 
-async function forgetInChangeLog(branchId, customerId) {
+/** `column` holds one JSON value a line. */
+async function forgetInTable(table, key, column, { branchId, customerId }) {
   const rows = await db()
-    .selectFrom('changes')
-    .select(['cursor', 'event'])
+    .selectFrom(table)
+    .select([key, column])
     .where('branchId', '=', branchId)
-    .where('event', 'like', `%"${customerId}"%`)
+    .where(column, 'like', `%"${customerId}"%`)
     .execute();
-  for (const { cursor, event: json } of rows) {
-    const event = JSON.parse(json);
-    if (!event.order) continue;
+  for (const row of rows) {
+    const lines = row[column].split('\n').map((line) => JSON.stringify(anonymous(line, customerId)));
     await db()
-      .updateTable('changes')
-      .set({ event: JSON.stringify({ ...event, order: anonymous(event.order, customerId) }) })
-      .where((eb) => eb.and({ branchId, cursor }))
+      .updateTable(table)
+      .set({ [column]: lines.join('\n') })
+      .where((eb) => eb.and({ branchId, [key]: row[key] }))
       .execute();
   }
 }
 
-/** Takes a customer's personal details out of their orders and the change log. The sales stay. */
+/** Takes a customer's personal details out of their orders, the change log and the reviews. The sales stay. */
 export async function forgetCustomer(customerId) {
   const branches = await db().selectFrom('branches').select('id').orderBy('id').execute();
   for (const { id: branchId } of branches) {
@@ -52,9 +53,10 @@ export async function forgetCustomer(customerId) {
       }
       for (const orderId of orderIds) {
         const order = await work.order(orderId);
-        work.replace({ ...anonymous(order, customerId), version: order.version + 1 });
+        work.replace({ ...anonymous(JSON.stringify(order), customerId), version: order.version + 1 });
       }
-      await forgetInChangeLog(branchId, customerId);
+      await forgetInTable('changes', 'cursor', 'events', { branchId, customerId });
+      await forgetInTable('reviews', 'id', 'detail', { branchId, customerId });
     });
   }
 }

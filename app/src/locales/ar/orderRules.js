@@ -1,12 +1,10 @@
 export default {
   errors: {
-    address_unknown: 'هذا العنوان لم يعد في ملف العميل.',
     amount_exceeds_due: 'لا يمكن تجاوز المبلغ المستحق إلا في الدفع النقدي.',
     amount_required: 'اكتب مبلغًا أكبر من صفر.',
     command_unknown: 'الخادم لا يعرف هذا التغيير. حدّث التطبيق.',
     currency_not_taken: 'لا يوجد سعر صرف لهذه العملة في هذا الفرع.',
     customer_required: 'أضف عميلًا إلى الطلب أولًا.',
-    customer_unknown: 'هذا العميل لم يعد موجودًا.',
     discount_exceeds_line: 'الخصم أكبر من سعر الصنف.',
     item_unknown: 'هذا الصنف غير معروض للبيع في هذا الفرع.',
     line_not_found: 'هذا الصنف لم يعد في الطلب.',

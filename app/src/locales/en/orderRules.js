@@ -1,12 +1,10 @@
 export default {
   errors: {
-    address_unknown: "That address is no longer on the customer's profile.",
     amount_exceeds_due: 'Only cash may be more than the amount due.',
     amount_required: 'Type an amount above zero.',
     command_unknown: 'The server does not know this change. Update the app.',
     currency_not_taken: 'This branch has no rate for that currency.',
     customer_required: 'Attach a customer first.',
-    customer_unknown: 'That customer no longer exists.',
     discount_exceeds_line: 'The discount is more than the line costs.',
     item_unknown: 'That item is not on sale in this branch.',
     line_not_found: 'That line is no longer on the order.',
