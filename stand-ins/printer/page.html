@@ -48,7 +48,7 @@
     }
   </style>
   <h1>Stand-in printers</h1>
-  <p id="notes"></p>
+  <p id="note"></p>
   <main></main>
   <template>
     <section>
@@ -67,6 +67,7 @@
       silent: 'Silent: prints, never answers',
       slow: 'Slow',
       dropping: 'Drops the connection',
+      runningOut: 'Runs out during the next page',
     };
     const main = document.querySelector('main');
 
@@ -86,8 +87,8 @@
     }
 
     async function refresh() {
-      const { data, modes, notes } = await (await fetch('printers')).json();
-      document.querySelector('#notes').textContent = notes.join(' ');
+      const { data, modes, note } = await (await fetch('printers')).json();
+      document.querySelector('#note').textContent = note;
       data.forEach((printer, index) => {
         const section = main.children[index] ?? addSection(printer, index, modes);
         section.querySelector('p').textContent =

@@ -6,7 +6,7 @@ import { MODES } from './printer.js';
 const SHOWN_PAGES = 12;
 
 /** A page on loopback that shows what each stand-in printer has printed, with a switch for its faults. */
-export async function startPrinterPage(printers, { port = 0, notes = [] } = {}) {
+export async function startPrinterPage(printers, currentNote) {
   const app = Fastify({ forceCloseConnections: true });
   const html = readFileSync(new URL('page.html', import.meta.url));
 
@@ -14,7 +14,7 @@ export async function startPrinterPage(printers, { port = 0, notes = [] } = {}) 
 
   app.get('/printers', () => ({
     modes: MODES,
-    notes,
+    note: currentNote(),
     data: printers.map(({ name, ip, port, mode, drawerKicks, buzzes, pages }) => ({
       name,
       address: `${ip}:${port}`,
@@ -38,5 +38,5 @@ export async function startPrinterPage(printers, { port = 0, notes = [] } = {}) 
     return reply.code(204).send();
   });
 
-  return { url: await app.listen({ host: '127.0.0.1', port }), close: () => app.close() };
+  return { url: await app.listen({ host: '127.0.0.1', port: 0 }), close: () => app.close() };
 }

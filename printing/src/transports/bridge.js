@@ -1,4 +1,4 @@
-import { refuse } from '@cloud-pos/core/refusal';
+import { refuseField } from '@cloud-pos/core/refusal';
 import { asciiDigits } from '@cloud-pos/core/text';
 import { notSent, uncertain } from './outcomes.js';
 
@@ -14,7 +14,7 @@ export function parsePairingCode(text) {
   const digits = asciiDigits(text).replace(/[\s\p{Pd}]/gu, '');
   const port = Number(digits.slice(0, -SECRET_DIGITS));
   if (!/^\d+$/.test(digits) || port < 1024 || port > 65_535) {
-    refuse('bridge_code_invalid', 'A pairing code looks like 9123-0000-0000.');
+    refuseField('code', 'bridge_code_invalid', 'A pairing code looks like 9123-0000-0000.');
   }
   return { port, secret: digits.slice(-SECRET_DIGITS) };
 }
@@ -38,8 +38,8 @@ async function callBridge({ port, token }, path, { type, body, timeoutMs = ANSWE
 export async function pairWithBridge({ port, secret }, { token, serverUrl }) {
   const body = JSON.stringify({ secret, serverUrl });
   const answer = await callBridge({ port, token }, '/pair', { type: 'application/json', body });
-  if (!answer) refuse('bridge_unreachable', 'The print bridge is not running on this computer.');
-  if (!answer.ok) refuse(answer.code, answer.message);
+  if (!answer) refuseField('code', 'bridge_unreachable', 'The print bridge is not running on this computer.');
+  if (!answer.ok) refuseField('code', answer.code, answer.message);
   return { port, token };
 }
 

@@ -67,13 +67,20 @@ function askDone(link, protocol, bytes, timeoutMs) {
   return link.until(() => link.received.some(protocol.isDone), timeoutMs);
 }
 
+/** Whether the printer has stopped, and if not, whether it will say when a job is done. */
+async function greet(link, protocol, timeoutMs) {
+  const status = await askFault(link, protocol, timeoutMs);
+  if (status.fault || !status.answered || !protocol.doneQuery) return status;
+  if (await askDone(link, protocol, [], timeoutMs)) return { confirms: true };
+  // Some printers never answer that query. Nor does one that has only just stopped.
+  return askFault(link, protocol, timeoutMs);
+}
+
 async function converse(link, { printer, bytes, beforeSending }, deadlines) {
   if (!(await link.until(() => link.connected, deadlines.connectMs))) return notSent('unreachable');
   const protocol = protocolOf(printer);
-  const { answered, fault } = await askFault(link, protocol, deadlines.statusMs);
+  const { fault, confirms } = await greet(link, protocol, deadlines.statusMs);
   if (fault) return notSent(fault);
-  // Some printers report their status but never that they are done. An empty job tells the two kinds apart.
-  const confirms = answered && protocol.doneQuery && (await askDone(link, protocol, [], deadlines.statusMs));
   if (!link.closed) await beforeSending?.();
   if (link.closed) return notSent('unreachable');
 

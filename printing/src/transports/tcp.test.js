@@ -110,8 +110,8 @@ describe('outcomes', () => {
   });
 
   test('paper that runs out during the job is uncertain, and named', async () => {
-    const { device, print } = await setUp({ deadlines: { ...PATIENT, jobMs: 0 } });
-    const result = await print(documents.added, () => (device.mode = 'paperOut'));
+    const { print } = await setUp({ mode: 'runningOut', deadlines: { ...PATIENT, jobMs: 0 } });
+    const result = await print(documents.test);
     expect(result).toEqual({ outcome: 'uncertain', cause: 'paper_out' });
   });
 

@@ -71,7 +71,6 @@ export default {
     bridge_server_unreachable: 'تعذّر على جسر الطباعة الوصول إلى الخادم.',
     bridge_needed: 'اربط جسر الطباعة أولًا.',
     printer_unknown: 'هذه الطابعة ليست من طابعات الفرع.',
-    printer_elsewhere: 'اطبع صفحة الاختبار من جهاز في ذلك الفرع.',
     terminal_needed: 'نفّذ هذا من جهاز مرتبط بالفرع.',
   },
 };

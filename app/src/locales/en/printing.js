@@ -66,7 +66,6 @@ export default {
     bridge_server_unreachable: 'The print bridge could not reach the server.',
     bridge_needed: 'Pair the print bridge first.',
     printer_unknown: 'That printer is not one of this branch’s.',
-    printer_elsewhere: 'Print a test page from a till in that branch.',
     terminal_needed: 'Do this on a paired till.',
   },
 };

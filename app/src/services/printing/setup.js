@@ -33,8 +33,6 @@ export const checkBridge = () => bridgeFault(usePrinting.getState().settings.bri
 export async function printTestPage(printer) {
   try {
     const { menu } = useTill.getState();
-    if (menu?.branch.id !== printer.branchId)
-      refuse('printer_elsewhere', 'Only a till in that branch reaches it.');
     if (!reachesPrinters(usePrinting.getState().settings))
       refuse('bridge_needed', 'Pair the print bridge first.');
     const page = testPageDocument(menu, i18next.language, printer, serverNow());
