@@ -7,7 +7,7 @@ import { version } from './config.js';
 import { migrate } from './db/migrate.js';
 import { openDatabase } from './db/open.js';
 import { errorHandler, invalidInput } from './http/errors.js';
-import { MAX_BODY_BYTES, refuseDeepBodies } from './http/limits.js';
+import { ignoreEmptyBodies, MAX_BODY_BYTES, refuseDeepBodies } from './http/limits.js';
 import { guardRoutes } from './http/rules.js';
 import { serveWebApp } from './http/webApp.js';
 import { createJobRunner } from './jobs/runner.js';
@@ -48,8 +48,18 @@ const validatorCompiler =
 // A database error's other properties can quote the row that failed.
 const serializeError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
+// The route's pattern stands for the address, whose query may hold a customer's name or phone.
+async function logAnswer({ log, method, routeOptions }, { statusCode, elapsedTime }) {
+  log.debug(
+    { route: `${method} ${routeOptions.url}`, status: statusCode, ms: Math.round(elapsedTime) },
+    'Answered',
+  );
+}
+
 async function registerSubjects(app, subjects) {
   app.addHook('onRoute', guardRoutes(app.runtime));
+  app.addHook('onRequest', ignoreEmptyBodies);
+  if (app.runtime.config.logLevel === 'debug') app.addHook('onResponse', logAnswer);
   app.addHook('preValidation', refuseDeepBodies);
   for (const { subject, routes } of subjects) {
     app.register(async (scope) => {

@@ -25,6 +25,7 @@ const settingsSchema = z.object({
   DATABASE_POOL_SIZE: wholeNumber(2, 500).default(10),
   SECRET_KEY: z.string().min(32, 'must be at least 32 characters').optional(),
   ALLOW_PRIVATE_HOSTS: z.stringbool('must be true or false').default(false),
+  SIGNUPS_PER_HOUR: wholeNumber(0, 1_000_000).default(200),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   LOG_LEVEL: z
     .string()
@@ -66,6 +67,7 @@ export function loadConfig(env = process.env) {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     secretKey: prepareDataFolder(dataDir, settings.SECRET_KEY),
     allowPrivateHosts: settings.ALLOW_PRIVATE_HOSTS,
+    signupsPerHour: settings.SIGNUPS_PER_HOUR,
     trustedProxies: settings.TRUSTED_PROXIES,
     logLevel: settings.LOG_LEVEL,
     webRoot: fileURLToPath(new URL('../app/dist', import.meta.url)),

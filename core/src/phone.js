@@ -21,5 +21,5 @@ export function parsePhone(text, country) {
   return phone?.isPossible() && !phone.ext ? phone.number : null;
 }
 
-/** '+965 5000 1234' */
+/** Groups the digits as the number's own country does. */
 export const formatPhone = (e164) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;

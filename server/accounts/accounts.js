@@ -3,7 +3,11 @@ import { refuse, refuseField } from '@cloud-pos/core/refusal';
 import { hashPassword, passwordMatches } from '../auth/secrets.js';
 import { issueToken, revokeTokens } from '../auth/tokens.js';
 import { acrossAccounts, db, inAccount, lock, transaction } from '../db/index.js';
+import { limitGuesses } from '../http/attempts.js';
 import { now } from '../runtime.js';
+
+const GUESS_WINDOW_MS = 15 * 60_000;
+const guessLimit = (max, ...key) => ({ key: key.join(' '), max, windowMs: GUESS_WINDOW_MS });
 
 const accountQuery = () => db().selectFrom('accounts').selectAll();
 
@@ -58,9 +62,15 @@ export async function signUp({ businessName, email, password }) {
   return inAccount(account.id, () => transaction(() => insertAccount(account)));
 }
 
-export async function logIn({ email, password }) {
+export async function logIn({ email, password }, address) {
   const account = await findAccountByEmail(email);
-  if (!account || !(await passwordMatches(account.passwordHash, password))) {
+  // The tightest limit is per address, so that a stranger's guesses do not lock the owner out.
+  const limits = [
+    guessLimit(10, 'login', email, address),
+    guessLimit(100, 'login as', email),
+    guessLimit(100, 'login from', address),
+  ];
+  if (!(await limitGuesses(limits, () => account && passwordMatches(account.passwordHash, password)))) {
     refuse('login_wrong', 'The email or the password is wrong.');
   }
   return inAccount(account.id, () => ownerToken(account));
@@ -81,7 +91,9 @@ export async function setPassword(password) {
 }
 
 export async function changePassword({ currentPassword, newPassword }) {
-  if (!(await passwordMatches((await currentAccount()).passwordHash, currentPassword))) {
+  const { id, passwordHash } = await currentAccount();
+  const isRight = () => passwordMatches(passwordHash, currentPassword);
+  if (!(await limitGuesses([guessLimit(10, 'password change', id)], isRight))) {
     refuseField('currentPassword', 'password_wrong', 'The current password is wrong.');
   }
   return setPassword(newPassword);

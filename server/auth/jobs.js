@@ -2,7 +2,7 @@ import { acrossAccounts, db } from '../db/index.js';
 import { now } from '../runtime.js';
 
 async function deleteExpired() {
-  for (const table of ['tokens', 'approvals']) {
+  for (const table of ['tokens', 'approvals', 'attempts']) {
     await db().deleteFrom(table).where('expiresAt', '<=', now()).execute();
   }
 }

@@ -1,15 +1,15 @@
 import { afterWrongPin, PIN_LOCKOUT } from '@cloud-pos/core/access';
-import { db, lock, transaction } from '../db/index.js';
+import { acrossAccounts, db, lock, transaction } from '../db/index.js';
 import { refuseWith } from '../http/errors.js';
 import { now } from '../runtime.js';
-import { keyedFingerprint } from './secrets.js';
+import { hashPin, pinPrefix } from './secrets.js';
 import { issueToken } from './tokens.js';
 
 async function findHolder(pin, branchId) {
   const holder = await db()
     .selectFrom('staff')
     .select(['id', 'name', 'role', 'branchIds'])
-    .where('pinHash', '=', keyedFingerprint(pin))
+    .where('pinHash', '=', hashPin(pin))
     .executeTakeFirst();
   const worksHere = holder && (holder.role === 'admin' || JSON.parse(holder.branchIds).includes(branchId));
   return worksHere ? { id: holder.id, name: holder.name, role: holder.role } : undefined;
@@ -63,4 +63,13 @@ export async function staffSignedInOn(terminalId) {
     .where('terminalId', '=', terminalId)
     .execute();
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+export async function hasPinsUnderAnotherKey() {
+  const foreign = db()
+    .selectFrom('staff')
+    .select('id')
+    .where('pinHash', 'not like', `${pinPrefix()}%`)
+    .limit(1);
+  return Boolean(await acrossAccounts(() => foreign.executeTakeFirst()));
 }

@@ -16,6 +16,12 @@ export const fingerprint = (text) => createHash('sha256').update(text).digest('b
 export const keyedFingerprint = (text) =>
   createHmac('sha256', fingerprintKey()).update(`${currentAccountId()}:${text}`).digest('base64url');
 
+const keyMark = keyFor('key mark');
+
+/** Starts every stored PIN, so that one saved under another SECRET_KEY can be told from a wrong one. */
+export const pinPrefix = () => `${keyMark().toString('hex', 0, 4)}.`;
+export const hashPin = (pin) => pinPrefix() + keyedFingerprint(pin);
+
 // One password can be typed as different code points on different keyboards.
 export const hashPassword = async (password) =>
   (await import('@node-rs/argon2')).hash(password.normalize('NFKC'));

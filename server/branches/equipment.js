@@ -115,8 +115,8 @@ export const stockItems = {
   read: { right: 'stock.manage' },
   write: { right: 'stock.manage' },
   searchTexts: ({ name, nameAr, erpCode }) => [name, nameAr, erpCode],
-  // Other branches follow a stock link by its name, so their menus can change too.
-  menus: () => ({}),
+  // Other branches follow a stock link by its name, so a new name can change their menus too.
+  menus: ({ branchId, name }, stored) => (stored && stored.name !== name ? {} : { id: branchId }),
   prepare: (item) =>
     requireUnique('stockItems', item, { branchId: item.branchId, sortKey: sortKeyOf(item.name) }, 'name'),
 };

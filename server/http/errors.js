@@ -50,7 +50,11 @@ export function errorHandler(subjectStatuses) {
   const statusOf = (code) => statuses[code] ?? (code.endsWith('not_found') ? 404 : 422);
 
   return (error, request, reply) => {
-    const answer = (status, body) => reply.code(status).type('application/json').send(body);
+    const route = `${request.method} ${request.routeOptions.url}`;
+    function answer(status, body) {
+      if (status < 500) request.log.info({ route, status, code: body.code, address: request.ip }, 'Refused');
+      return reply.code(status).type('application/json').send(body);
+    }
     if (error instanceof Refusal) {
       const { code, message, fields, details } = error;
       if (details?.retryAfterMs) reply.header('retry-after', Math.ceil(details.retryAfterMs / 1000));
@@ -60,7 +64,7 @@ export function errorHandler(subjectStatuses) {
       const code = FRAMEWORK_CODES[error.statusCode] ?? 'invalid_input';
       return answer(error.statusCode, { code, message: error.message });
     }
-    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+    request.log.error({ err: error, route }, 'Request failed');
     if (isDatabaseOutage(error)) {
       reply.header('retry-after', 2);
       return answer(503, { code: 'unavailable', message: 'The database is not answering. Try again.' });

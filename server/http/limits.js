@@ -13,3 +13,8 @@ export async function refuseDeepBodies(request) {
     refuse('invalid_input', `The body is nested more than ${MAX_NESTING} levels deep.`);
   }
 }
+
+/** Many clients label every request as JSON, even one with no body. */
+export async function ignoreEmptyBodies({ headers }) {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+}

@@ -1,4 +1,5 @@
 import { fractionOf, minorPerUnit } from '@cloud-pos/core/money';
+import { lockAccount } from '../accounts/accounts.js';
 import { fingerprint } from '../auth/secrets.js';
 import { branches } from '../branches/branches.js';
 import { db, transaction } from '../db/index.js';
@@ -69,6 +70,7 @@ async function addSample(caller, branch, { taxRateId, stockItems = [] }) {
 /** Gives the branch's brand a bilingual menu to try the till with. `stockItems` are linked by name. */
 export const addSampleMenu = (caller, branchId, options) =>
   transaction(async () => {
+    await lockAccount();
     const branch = await getRecord(branches, caller, branchId);
     await addSample(caller, branch, {
       ...options,

@@ -20,7 +20,7 @@ import { matchingSearch, searchTextOf, sortKeyOf } from './search.js';
 //   beforeArchive(record, context)
 //   present(record, caller)  what to send
 //   searchTexts(record), sortText(record)
-//   menus(record)            the branches whose menu shows it, as a match on their columns
+//   menus(record, stored)    the branches whose menu shows it, as a match on their columns
 
 const INTERNAL_COLUMNS = ['accountId', 'search', 'sortKey', 'requestHash'];
 
@@ -61,12 +61,12 @@ async function findRow(kind, caller, id) {
 
 // Terminals hear of the change when it commits. This comes before the write because a sale also locks
 // its branch before anything else.
-const touchMenus = (kind, record) => kind.menus && announceMenuChange(kind.menus(record));
+const touchMenus = (kind, record, stored) => kind.menus && announceMenuChange(kind.menus(record, stored));
 
 async function rowToStore(kind, input, { caller, stored }) {
   if (kind.references) await checkReferences(kind.references(input), stored ? kind.references(stored) : []);
   const record = (await kind.prepare?.(input, { caller, stored })) ?? input;
-  await touchMenus(kind, record);
+  await touchMenus(kind, record, stored);
   return encodeRecord(kind, record);
 }
 

@@ -1,7 +1,7 @@
 import { newStaffSchema, staffSchema } from '@cloud-pos/core/records/staff';
 import { refuse, refuseField } from '@cloud-pos/core/refusal';
 import { currentAccount } from '../accounts/accounts.js';
-import { keyedFingerprint } from '../auth/secrets.js';
+import { hashPin, pinPrefix } from '../auth/secrets.js';
 import { revokeTokens } from '../auth/tokens.js';
 import { db } from '../db/index.js';
 import { SIGNED_IN } from '../http/rules.js';
@@ -32,12 +32,12 @@ export const staff = {
   write: rule,
   json: ['branchIds'],
   hidden: ['pinHash'],
-  present: (member) => ({ ...member, hasPin: member.pinHash !== null }),
+  present: (member) => ({ ...member, hasPin: member.pinHash?.startsWith(pinPrefix()) ?? false }),
   references: ({ branchIds }) => [reference('branchIds', 'branches', branchIds)],
 
   async prepare({ pin, ...member }, { caller, stored }) {
     if (await isOwner(member)) await protectOwner({ ...member, pin }, caller);
-    const pinHash = pin ? keyedFingerprint(pin) : stored.pinHash;
+    const pinHash = pin ? hashPin(pin) : stored.pinHash;
     if (pin) await requireUnique('staff', member, { pinHash }, 'pin', 'pin_taken');
     if (stored) {
       const lostBranch = stored.branchIds.some((branchId) => !member.branchIds.includes(branchId));

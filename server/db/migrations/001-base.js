@@ -186,6 +186,11 @@ export async function up(tools) {
   await createBranchTables(tools);
   await createMenuTables(tools);
   await tools.createTable(
+    'attempts',
+    { id: 'text', count: 'integer', expiresAt: 'integer' },
+    { global: true },
+  );
+  await tools.createTable(
     'jobRuns',
     { name: 'text', dueAt: 'integer', leasedUntil: 'integer' },
     { primaryKey: ['name'], global: true },
