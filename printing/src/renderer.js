@@ -1,13 +1,11 @@
-import { localName } from '@cloud-pos/core/text';
-import { banner } from './documents/blocks.js';
-import { labelsBlocks, ticketBlocks } from './documents/kitchen.js';
+import { banner, text } from './documents/blocks.js';
+import { DISH, labelsBlocks, ticketBlocks } from './documents/kitchen.js';
 import { cashSummaryBlocks, testPageBlocks } from './documents/office.js';
 import { billBlocks, receiptBlocks, refundBlocks } from './documents/sale.js';
 import { wordingFor } from './documents/wording.js';
 import { DOTS_PER_MM } from './dots/bitmap.js';
 import { clipBlocks, drawBlocks, heightOf, measureBlocks } from './dots/page.js';
 import { protocolOf } from './protocols/index.js';
-import { breakLines, cleanParagraphs } from './text/paragraph.js';
 import { openTypeface } from './text/typeface.js';
 
 const LAYOUTS = {
@@ -71,11 +69,7 @@ export function createRenderer(fonts) {
     render,
     encode: (document, printer) => protocolOf(printer).encode(render(document, printer), printer),
 
-    /** Shapes a menu record's name ahead of time, as receipts and tickets will need it. */
-    prepareName(record, language) {
-      for (const paragraph of cleanParagraphs(localName(record, language))) {
-        for (const typeface of Object.values(typefaces)) breakLines(typeface, paragraph, Infinity);
-      }
-    },
+    /** Draws a name as this printer will need it, for the sake of the caches. */
+    prepareName: (name, printer) => drawOnRoll([text(name, printer.role === 'kitchen' ? DISH : {})], printer),
   };
 }

@@ -1,3 +1,4 @@
+import { localName } from '@cloud-pos/core/text';
 import { receiptDocument, ticketDocument } from './documents/index.js';
 import { WORDS } from './documents/words.js';
 import { paySample, sampleOrder } from './samples.js';
@@ -7,20 +8,27 @@ const PREPARED_NAMES = 400;
 
 /** Fills the renderer's caches in small steps, so that the first ticket is as quick as the rest. */
 export function* warmUpSteps(renderer, menu, tillLanguage) {
-  const printers = menu.printers.filter((printer) => printer.role !== 'label');
-  const modifiers = menu.modifierGroups.flatMap((group) => group.modifiers);
-  for (const language of new Set(menu.printers.map((printer) => printer.language ?? tillLanguage))) {
-    const labels = Object.values(WORDS[language]).map((name) => ({ name }));
-    for (const record of [...labels, ...[...menu.items, ...modifiers].slice(0, PREPARED_NAMES)]) {
-      yield renderer.prepareName(record, language);
-    }
-  }
+  const records = [...menu.items, ...menu.modifierGroups.flatMap((group) => group.modifiers)].slice(
+    0,
+    PREPARED_NAMES,
+  );
   const order = paySample(sampleOrder(0));
-  const ticket = ticketDocument(menu, tillLanguage, { order, ticket: order.tickets[0], lines: order.lines });
-  for (const printer of printers) {
-    yield renderer.render(
-      printer.role === 'kitchen' ? ticket : receiptDocument(menu, tillLanguage, order),
-      printer,
-    );
+  const samples = {
+    receipt: receiptDocument(menu, tillLanguage, order),
+    kitchen: ticketDocument(menu, tillLanguage, { order, ticket: order.tickets[0], lines: order.lines }),
+  };
+  const kinds = new Map(
+    menu.printers.map((printer) => [[printer.role, printer.widthDots, printer.language].join(), printer]),
+  );
+  for (const printer of kinds.values()) {
+    if (printer.role === 'label') continue;
+    const language = printer.language ?? tillLanguage;
+    const names = [
+      '0123456789',
+      ...Object.values(WORDS[language]),
+      ...records.map((record) => localName(record, language)),
+    ];
+    for (const name of names) yield renderer.prepareName(name, printer);
+    yield renderer.render(samples[printer.role], printer);
   }
 }

@@ -1,6 +1,6 @@
 import { banner, centered, compose, gap, pair, row, rule, SIZE, text } from './blocks.js';
 
-const DISH = { size: 38, bold: true };
+export const DISH = { size: 38, bold: true };
 const DETAIL = { size: 30 };
 const QTY_EM = 1.1;
 
