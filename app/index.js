@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { watchForUpdates } from './src/services/appUpdates';
 
 registerRootComponent(App);
+watchForUpdates();

@@ -7,7 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Cloud POS</title>
-    <link rel="icon" href="data:," />
+    <meta name="theme-color" content="#ffffff" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-maskable.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

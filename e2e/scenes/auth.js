@@ -1,4 +1,4 @@
-import { completeSteps, ONBOARDING, signInAsOwner, signUp } from '../support/signUp.js';
+import { completeSteps, lock, ONBOARDING, signInAsOwner, signUp } from '../support/signUp.js';
 
 const STEPS = Object.keys(ONBOARDING);
 
@@ -11,12 +11,6 @@ const onboardingScene = (step) => ({
     await ONBOARDING[step](device);
   },
 });
-
-async function lock(till) {
-  await till.button('Cashier').click();
-  await till.button('auth.lock').click();
-  await till.heading('auth.enterPin').waitFor();
-}
 
 export default [
   { name: 'sign-in', role: null, show: (device) => device.heading('auth.signIn').waitFor() },
@@ -55,7 +49,7 @@ export default [
     name: 'pin',
     role: 'cashier',
     async show(till) {
-      await lock(till);
+      await lock(till, 'Cashier');
       await till.page.keyboard.type('12');
     },
   },
@@ -63,7 +57,7 @@ export default [
     name: 'owner-options',
     role: 'cashier',
     async show(till) {
-      await lock(till);
+      await lock(till, 'Cashier');
       await till.button('auth.owner.title').click();
       await till.field('auth.owner.newPin').waitFor();
     },

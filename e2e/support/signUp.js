@@ -6,6 +6,12 @@ export async function signInAsOwner(device, { email, password }) {
   await device.button('auth.signIn').click();
 }
 
+export async function lock(till, staffName) {
+  await till.button(staffName).click();
+  await till.button('auth.lock').click();
+  await till.heading('auth.enterPin').waitFor();
+}
+
 export async function signUp(device) {
   const credentials = { email: `owner-${randomUUID()}@example.com`, password: 'correct horse battery' };
   await device.button('auth.newHere').click();

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useShallow } from 'zustand/react/shallow';
 import { useLanguage } from '../hooks/useLanguage';
-import { sessionCan, useSession } from '../stores/sessionStore';
+import { saveSession, sessionCan, useSession } from '../stores/sessionStore';
 import { colors } from '../styles/tokens';
 import { navigationRef } from './navigationRef';
 import { PAGES, TABS } from './routes';
@@ -16,6 +16,7 @@ const Tab = createBottomTabNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const TAB_OPTIONS = { headerShown: false, animation: 'none' };
 const STACK_OPTIONS = { ...TAB_OPTIONS, gestureEnabled: false, cardStyle: { flex: 1 } };
+const rememberTab = ({ route }) => ({ focus: () => saveSession({ lastTab: route.name }) });
 const drawTabBar = (props) => <TabBar {...props} />;
 
 const tabsFor = (session) =>
@@ -28,11 +29,14 @@ const RoleTabs = () => {
   const paired = useSession((session) => Boolean(session.terminal));
   const tabs = useSession(useShallow(tabsFor));
   if (tabs.length === 0) return null;
+  const wanted = paired ? useSession.getState().lastTab : 'Manage';
+  const firstTab = tabs.find(({ name }) => name === wanted);
   return (
     <Tab.Navigator
-      initialRouteName={paired ? undefined : 'Manage'}
+      initialRouteName={firstTab?.name}
       screenOptions={TAB_OPTIONS}
       screenLayout={screenLayout}
+      screenListeners={rememberTab}
       tabBar={drawTabBar}
     >
       {tabs.map(({ name, icon, screen }) => (

@@ -18,6 +18,8 @@ export const useSession = create(() => ({
   terminal: null,
   /** `{id, name, role, token}`: signed in with a PIN. The token is null after an offline sign-in. */
   staff: null,
+  /** Where to come back to after a reload, such as an update or a change of language. */
+  lastTab: null,
 }));
 
 export const currentUser = (session) => session.staff ?? session.owner;

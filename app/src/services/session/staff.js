@@ -29,7 +29,7 @@ export async function signInWithPin(pin) {
     return { ...(await checkPinOffline(terminalId, pin)), token: null };
   });
   uncheckedPin = staff.token ? null : pin;
-  await saveSession({ staff });
+  await saveSession({ staff, lastTab: null });
 }
 
 /** Once the server is back, trades an offline sign-in for a real one, or ends it if the PIN is now wrong. */

@@ -1,0 +1,2 @@
+/** A native app is updated by installing a new build. */
+export function watchForUpdates() {}
