@@ -3,6 +3,7 @@ import { refuse, Refusal } from '@cloud-pos/core/refusal';
 const HIGHEST_REFERENCE = 9999;
 // Far above any real command, and low enough that every one fits an upload and a storage key.
 const LONGEST_DISPATCH_CHARS = 300_000;
+const OPENS_AN_ORDER = new Set(['order.open', 'order.split']);
 const PRINTS_THE_LABEL = new Set(['order.send', 'payment.cash']);
 
 /** Turns what staff do into commands: shown at once, then stored in order. */
@@ -32,7 +33,7 @@ export function createDispatcher({
         baseVersion: confirmed?.version ?? 0,
         canPrint,
         usesReference: !confirmed?.number && (!isOnline() || PRINTS_THE_LABEL.has(type)),
-        data: type === 'order.open' ? { ...data, reference: nextReference() } : data,
+        data: OPENS_AN_ORDER.has(type) ? { ...data, reference: nextReference() } : data,
       };
     });
     const text = JSON.stringify(commands);

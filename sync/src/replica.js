@@ -16,8 +16,8 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
   let soldOut = facts.soldOut;
   let soldOutCommands = [];
 
-  // Null asks for a full copy.
-  let unsavedOrderIds = new Set();
+  // Null asks for a full copy. An order that is swept meanwhile must still replace its older saved state.
+  let unsavedOrders = new Map();
   let savedFacts = facts;
   let saveTimer = null;
   let prunedAt = 0;
@@ -27,8 +27,8 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
     if (facts === savedFacts || !facts.epoch) return;
     await receipts.save().catch(onError);
     const written = facts;
-    const changedOrders = unsavedOrderIds && [...unsavedOrderIds].map(view.confirmedOrder).filter(Boolean);
-    unsavedOrderIds = new Set();
+    const changedOrders = unsavedOrders && [...unsavedOrders.values()];
+    unsavedOrders = new Map();
     await journal.write({ facts: written, changedOrders, allOrders: view.confirmedOrders });
     savedFacts = written;
     if (written.heardAt - prunedAt < PRUNE_EVERY_MS) return;
@@ -130,7 +130,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
       }
       learn(next);
       const orders = fresh.filter(({ type }) => type === 'order.updated').map(({ order }) => order);
-      for (const { id } of orders) unsavedOrderIds?.add(id);
+      for (const order of orders) unsavedOrders?.set(order.id, order);
       drop(waiting.removeThrough(facts.appliedSeq), orders);
       return fresh;
     },
@@ -144,7 +144,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
       noteReceipt(appliedSeq, snapshot.now);
       const resendThroughSeq = Math.max(facts.resendThroughSeq, wentBack ? knownSeq : 0);
       learn({ epoch, cursor, appliedSeq, resendThroughSeq, soldOut: marks, lowStock, reviewCount });
-      unsavedOrderIds = null;
+      unsavedOrders = null;
       restart(snapshot.orders, lost);
     },
 
