@@ -1,1 +1,30 @@
-export default {};
+export default {
+  arrange: 'ترتيب',
+  arrangeHint: 'اسحب الطاولة لنقلها، أو المسها لتعديلها أو حذفها.',
+  seats_zero: 'بلا مقاعد',
+  seats_one: 'مقعد واحد',
+  seats_two: 'مقعدان',
+  seats_few: '{{count}} مقاعد',
+  seats_many: '{{count}} مقعدًا',
+  seats_other: '{{count}} مقعد',
+  orders_zero: 'لا طلبات',
+  orders_one: 'طلب واحد',
+  orders_two: 'طلبان',
+  orders_few: '{{count}} طلبات',
+  orders_many: '{{count}} طلبًا',
+  orders_other: '{{count}} طلب',
+  empty: {
+    title: 'لا توجد طاولات بعد',
+    manager: 'أضف الطاولات، ثم اسحبها لتطابق الصالة.',
+    staff: 'يضيف المدير الطاولات من هنا.',
+  },
+  shared: {
+    hint: 'افتح أحد الطلبات، أو ادمجها في حساب واحد.',
+    merge: 'دمج في طلب واحد',
+  },
+  form: {
+    add: 'إضافة طاولة',
+    label: 'الاسم أو الرقم',
+    seats: 'عدد المقاعد',
+  },
+};

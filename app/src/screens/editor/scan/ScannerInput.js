@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useOverlays } from '../../../stores/overlayStore';
+import { ringBarcode } from '../editorActions';
+import { useEditor } from '../editorSession';
+
+const REFOCUS_EVERY_MS = 400;
+
+/** A tablet gives a keyboard-style scanner's keys only to a field, so an unseen one takes the focus when it is free. */
+export const ScannerInput = () => {
+  const editor = useEditor();
+  const input = useRef(null);
+  const isFocused = useIsFocused();
+  const isCovered = useOverlays((overlays) => overlays.layers.length > 0);
+  const listens = isFocused && !isCovered;
+
+  useEffect(() => {
+    if (!listens) return undefined;
+    const timer = setInterval(() => {
+      if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
+    }, REFOCUS_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [listens]);
+
+  const submit = ({ nativeEvent: { text } }) => {
+    input.current?.clear();
+    if (text.trim()) ringBarcode(editor, text);
+  };
+  if (!listens) return null;
+  return (
+    <TextInput
+      ref={input}
+      testID="scanner-input"
+      aria-hidden
+      autoFocus
+      caretHidden
+      autoCorrect={false}
+      autoCapitalize="none"
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      onSubmitEditing={submit}
+      style={styles.unseen}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

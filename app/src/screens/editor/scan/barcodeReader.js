@@ -1,0 +1,2 @@
+/** Android and iOS read barcodes themselves. */
+export function prepareBarcodeReader() {}
