@@ -1,5 +1,6 @@
 export default {
   arrange: 'ترتيب',
+  bill: 'الحساب',
   arrangeHint: 'اسحب الطاولة لنقلها، أو المسها لتعديلها أو حذفها.',
   seats_zero: 'بلا مقاعد',
   seats_one: 'مقعد واحد',

@@ -1,5 +1,6 @@
 export default {
   arrange: 'Arrange',
+  bill: 'Bill',
   arrangeHint: 'Drag a table to move it. Tap it to rename or delete it.',
   seats_one: '{{count}} seat',
   seats_other: '{{count}} seats',

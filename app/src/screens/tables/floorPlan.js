@@ -1,0 +1,53 @@
+const USUAL_COLUMNS = 6;
+const MAX_COLUMNS = 24;
+const MAX_ROWS = 100;
+
+const keyOf = ({ x, y }) => `${x} ${y}`;
+const isOnFloor = ({ x, y }) =>
+  x !== null && y !== null && x >= 0 && y >= 0 && x < MAX_COLUMNS && y < MAX_ROWS;
+
+/**
+ * Gives every table a grid cell of its own. One that was never dragged keeps the cell that goes with its
+ * place in the list, so that moving a table leaves the others where they are.
+ */
+export function placeTables(tables) {
+  const columns = tables.length > 24 ? 2 * USUAL_COLUMNS : USUAL_COLUMNS;
+  const nthCell = (index) => ({ x: index % columns, y: Math.floor(index / columns) });
+  const taken = new Set();
+  const cells = new Map();
+  const claim = (table, { x, y }) => {
+    if (cells.has(table) || taken.has(keyOf({ x, y }))) return;
+    taken.add(keyOf({ x, y }));
+    cells.set(table, { x, y });
+  };
+
+  tables.filter(isOnFloor).forEach((table) => claim(table, table));
+  tables.forEach((table, index) => claim(table, nthCell(index)));
+  let next = 0;
+  for (const table of tables) while (!cells.has(table)) claim(table, nthCell(next++));
+  return tables.map((table) => ({ ...table, ...cells.get(table) }));
+}
+
+/** The new cells, by table id, after `table` is dropped on `cell`. A table already there swaps with it. */
+export function movesFor(placed, table, cell) {
+  if (!isOnFloor(cell) || keyOf(cell) === keyOf(table)) return {};
+  const occupant = placed.find((other) => keyOf(other) === keyOf(cell));
+  return { [table.id]: cell, ...(occupant && { [occupant.id]: { x: table.x, y: table.y } }) };
+}
+
+const MIN_CELL = 96;
+const MAX_CELL = 176;
+
+/** The grid that shows `placed` within `width`. With `hasRoom` it has empty cells to drag to. */
+export function measureFloor(placed, { width, height }, hasRoom) {
+  const used = (axis) => Math.max(...placed.map((table) => table[axis])) + 1;
+  const fitted = Math.min(width / Math.max(used('x'), USUAL_COLUMNS), height / used('y'));
+  const cell = Math.floor(Math.min(MAX_CELL, Math.max(MIN_CELL, fitted)));
+  const span = (axis, length, most) =>
+    Math.min(most, Math.max(used(axis) + Number(hasRoom), Math.floor(length / cell)));
+  return {
+    cell,
+    columns: span('x', width, MAX_COLUMNS),
+    rows: Math.max(used('y'), span('y', height, MAX_ROWS)),
+  };
+}
