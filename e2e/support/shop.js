@@ -25,11 +25,12 @@ export async function pairedSession(shop, { branch = shop.branch, name = 'Till' 
   };
 }
 
-/** An API client for a member of staff, signed in on a terminal of its own. */
+/** Signs a member of staff in on a new terminal: their API client, with the `session` that the app would store. */
 export async function signInByApi(server, shop, role, options) {
-  const { terminal } = await pairedSession(shop, options);
-  const { token } = await server
+  const session = await pairedSession(shop, options);
+  const { terminal } = session;
+  const { token, staff } = await server
     .client(terminal.token)
     .post('/auth/pin', { terminalId: terminal.id, pin: shop.pins[role] });
-  return { ...server.client(token), terminal };
+  return { ...server.client(token), terminal, session: { ...session, staff: { ...staff, token } } };
 }
