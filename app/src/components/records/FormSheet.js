@@ -1,3 +1,4 @@
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { confirm } from '../../services/confirm';
@@ -5,6 +6,11 @@ import { Button } from '../Button';
 import { submitWith, useZodForm } from '../form';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+
+const SaveAfterContext = createContext((work) => work);
+
+/** For a field whose value takes time: the form cannot be saved until the given promise settles. */
+export const useSaveAfter = () => useContext(SaveAfterContext);
 
 /**
  * A form in a sheet. `children(form)` draws the fields. It closes once `onSave(values)` resolves, and asks
@@ -14,6 +20,11 @@ export const FormSheet = ({ schema, values, onSave, onClose, saveLabel, action, 
   const { t } = useTranslation();
   const form = useZodForm(schema, values);
   const { isDirty, isSubmitting, errors } = form.formState;
+  const [isWaiting, setWaiting] = useState(false);
+  const saveAfter = (work) => {
+    setWaiting(true);
+    return work.finally(() => setWaiting(false));
+  };
 
   const save = submitWith(form, async (valid) => {
     await onSave(valid);
@@ -39,13 +50,18 @@ export const FormSheet = ({ schema, values, onSave, onClose, saveLabel, action, 
         {Object.keys(errors).length > 0 ? t('records.checkFields') : ''}
       </Text>
       <Button variant="outline" label={t('common.cancel')} onPress={leave} />
-      <Button label={saveLabel ?? t('common.save')} loading={isSubmitting} onPress={save} />
+      <Button
+        label={saveLabel ?? t('common.save')}
+        disabled={isWaiting}
+        loading={isSubmitting}
+        onPress={save}
+      />
     </>
   );
 
   return (
     <Sheet onClose={leave} footer={footer} {...sheet}>
-      {children(form)}
+      <SaveAfterContext value={saveAfter}>{children(form)}</SaveAfterContext>
     </Sheet>
   );
 };

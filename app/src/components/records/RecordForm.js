@@ -34,7 +34,17 @@ const DeleteButton = ({ path, name, words, onDeleted }) => {
 /** Creates a record under `path`, or edits and deletes `record`. RecordList describes `form` and `words`. */
 export const RecordForm = ({ path, record, name, words, form, onClose, onSaved, onDeleted }) => {
   const { t } = useTranslation();
-  const { schema, blank, toValues = same, toBody = same, fields, size, canDelete = true } = form;
+  const {
+    schema,
+    createSchema = schema,
+    blank,
+    toValues = same,
+    toBody = same,
+    fields,
+    size,
+    canDelete = true,
+  } = form;
+  const isDeletable = record && (typeof canDelete === 'function' ? canDelete(record) : canDelete);
   // One id for every try, so that saving again after a lost reply makes no second record.
   const [id] = useState(() => record?.id ?? newId());
 
@@ -56,13 +66,12 @@ export const RecordForm = ({ path, record, name, words, form, onClose, onSaved, 
     <FormSheet
       title={record ? name : words.add}
       size={size}
-      schema={schema}
+      schema={record ? schema : createSchema}
       values={record ? { ...blank, ...toValues(record) } : blank}
       onSave={save}
       onClose={onClose}
       action={
-        record &&
-        canDelete && (
+        isDeletable && (
           <DeleteButton path={`${path}/${id}`} name={name} words={words} onDeleted={closeDeleted} />
         )
       }

@@ -19,7 +19,8 @@ import { useRecordPages, useSearchText } from './useRecords';
  * - `row(record)` gives a RecordCard's props.
  * - `words`: `{add, empty, emptyHint, search, delete, deleteTitle, deleteMessage}`. Without `add` nothing
  *   can be added, and without `search` there is no search box.
- * - `form`: `{schema, blank, fields(form, record), toValues(record), toBody(values, record), size, canDelete}`.
+ * - `form`: `{schema, blank, fields(form, record)}`, and where needed `createSchema`, `toValues(record)`,
+ *   `toBody(values, record)`, `size` and `canDelete` (false, or a function of the record).
  * - `onOpen(record, edit)` replaces the form as what a tap opens, and `onAdd()` as what the button opens.
  */
 export const RecordList = ({

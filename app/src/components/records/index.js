@@ -1,5 +1,7 @@
+export { FieldGroup } from './FieldGroup';
 export { FieldRow } from './FieldRow';
 export { FormSheet } from './FormSheet';
+export { NameFields } from './NameFields';
 export { RecordForm } from './RecordForm';
 export { RecordList } from './RecordList';
 export {

@@ -7,6 +7,7 @@ export default {
     confirm: 'تجاهل',
   },
   checkFields: 'راجع الحقول المحددة بالأحمر.',
+  choosePicture: 'اختيار صورة',
   noMatchesHint: 'جرّب حروفًا أقل أو كتابة أخرى.',
   outOfDate: 'قد لا تكون هذه القائمة محدّثة. {{cause}}',
 };

@@ -7,6 +7,7 @@ export default {
     confirm: 'Discard',
   },
   checkFields: 'Check the fields in red.',
+  choosePicture: 'Choose a picture',
   noMatchesHint: 'Try fewer letters or another spelling.',
   outOfDate: 'This list may be out of date. {{cause}}',
 };

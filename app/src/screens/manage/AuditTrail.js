@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '../../components';
+import { RecordList } from '../../components/records';
+import { formatDateTime } from '../../services/dates';
+
+const ICONS = {
+  void: 'close-circle-outline',
+  lineVoid: 'remove-circle-outline',
+  refund: 'return-down-back-outline',
+  discount: 'cut-outline',
+  promotion: 'pricetag-outline',
+};
+
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+const leftToRight = (text) => text && `\u2066${text}\u2069`;
+
+export const AuditTrail = ({ branchId }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const row = ({ action, orderId, staffName, approverName, createdAt, detail }) => ({
+    icon: ICONS[action] ?? 'shield-checkmark-outline',
+    title: joined([t(`manage.audit.action.${action}`), leftToRight(detail.orderLabel), detail.name]),
+    detail: joined([formatDateTime(createdAt), detail.reason]),
+    badges: [
+      staffName && { label: t('manage.audit.by', { name: staffName }) },
+      approverName &&
+        approverName !== staffName && {
+          tone: 'accent',
+          label: t('manage.audit.approvedBy', { name: approverName }),
+        },
+      detail.made && { tone: 'warning', label: t('manage.audit.made') },
+    ],
+    end: detail.amount !== undefined && <Amount bold value={detail.amount} currency={detail.currency} />,
+    onPress: orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined,
+  });
+
+  return (
+    <RecordList
+      path="/audit"
+      params={{ branchId }}
+      icon="shield-checkmark-outline"
+      words={{ empty: t('manage.audit.empty'), emptyHint: t('manage.audit.emptyHint') }}
+      minCardWidth={440}
+      row={row}
+    />
+  );
+};
