@@ -1,4 +1,3 @@
-import { orderLabel } from '@cloud-pos/core/orders/views';
 import { db } from '../db/index.js';
 import { fetchPage } from '../http/paging.js';
 import { loadOrderRows, orderOf } from '../orders/store.js';
@@ -9,8 +8,8 @@ async function summariesOf(branchId, orderIds) {
   const orders = rows.filter((row) => row.branchId === branchId).map(orderOf);
   return new Map(
     orders.map((order) => {
-      const { id, type, status, total, refundDue, currency } = order;
-      return [id, { id, label: orderLabel(order), type, status, total, refundDue, currency }];
+      const { id, number, reference, usesReference, status, total, refundDue, currency } = order;
+      return [id, { id, number, reference, usesReference, status, total, refundDue, currency }];
     }),
   );
 }
