@@ -27,7 +27,6 @@ import { useSession } from '../../stores/sessionStore';
 import { useTill } from '../../stores/tillStore';
 import { colors, radius, space } from '../../styles/tokens';
 import { moneyText } from './moneyText';
-import { startOver } from './startOver';
 import { useEnterKey } from './useEnterKey';
 
 const COUNTER_TYPES = ['takeaway', 'driveThru'];
@@ -39,7 +38,7 @@ function nextStep(order, rest) {
   if (COUNTER_TYPES.includes(order.type) && order.source === 'pos') {
     return { hint: 'counter', route: ['OrderEditor', { draft: { type: order.type } }] };
   }
-  return { hint: 'board', route: [] };
+  return { hint: 'board', route: ['Tabs'] };
 }
 
 const Outcome = ({ order, change, isElsewhere }) => {
@@ -108,7 +107,7 @@ const ReceiptStep = ({ navigation, route }) => {
   const isElsewhere = received.length > 0 && (!last || (last !== received.at(-1) && order.refundDue === 0));
   const change = last && !isElsewhere ? last.change : 0;
   const next = nextStep(order, rest);
-  const goOn = () => startOver(navigation, ...next.route);
+  const goOn = () => navigation.popTo(...next.route);
   useEnterKey(goOn);
 
   const [print, isPrinting] = useSingleFlight(async () => {
@@ -139,7 +138,7 @@ const ReceiptStep = ({ navigation, route }) => {
     </Card>
   );
   const header = (
-    <Header title={orderTitle(order, t)} onBack={() => startOver(navigation)}>
+    <Header title={orderTitle(order, t)} onBack={() => navigation.popTo('Tabs')}>
       <PrintQueueMark />
     </Header>
   );

@@ -13,7 +13,6 @@ import { space } from '../../styles/tokens';
 import { DuePanel } from './DuePanel';
 import { billFor, currentShare } from './evenSplit';
 import { EvenSplitSheet } from './EvenSplitSheet';
-import { startOver } from './startOver';
 import { TenderPanel } from './TenderPanel';
 import { usePaying } from './usePaying';
 
@@ -107,12 +106,12 @@ const TakePayment = ({ navigation, route }) => {
   useEffect(() => {
     if (!isFocused) return;
     if (mergedInto) navigation.setParams({ orderId: mergedInto });
-    else if (isPaid) startOver(navigation, 'Receipt', { orderId });
+    else if (isPaid) navigation.replace('Receipt', { orderId });
   }, [isFocused, isPaid, mergedInto, navigation, orderId]);
 
   if (order && order.voidedAt === null)
     return <PayingOrder key={orderId} order={order} navigation={navigation} />;
-  const goHome = () => startOver(navigation);
+  const goHome = () => navigation.popTo('Tabs');
   return (
     <Screen header={<Header onBack={goHome} />}>
       <EmptyState
