@@ -21,7 +21,6 @@ async function send(shop, items, details) {
 
 async function openKitchen(shop, options) {
   const kitchen = await stage.openTill(shop, { role: 'kitchen', ...options });
-  await kitchen.tab('common.tab.Kitchen').click();
   return Object.assign(kitchen, { action: (status) => kitchen.button(`kitchen.action.${status}`) });
 }
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { isCurrency, MAX_AMOUNT } from './money.js';
+import { MAX_QTY } from './orders/model.js';
 
 // A custom message is an error code: the app translates it, and the server explains it.
 
-export const MAX_QTY = 999;
 const YEAR_2200_MS = 7_258_118_400_000;
 // PostgreSQL refuses NUL, and half a surrogate pair has no UTF-8 form.
 const storable = (text) => !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);

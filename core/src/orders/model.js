@@ -6,6 +6,7 @@ export const KITCHEN_STATUSES = ['pending', 'preparing', 'ready', 'served'];
 export const DELIVERY_STATUSES = ['pending', 'assigned', 'pickedUp', 'delivered', 'failed'];
 
 export const COMMAND_VERSION = 1;
+export const MAX_QTY = 999;
 export const MAX_LINES = 500;
 export const MAX_PAYMENTS = 200;
 export const POINTS_PER_UNIT = 100;

@@ -1,4 +1,13 @@
-import { isClosed, isCooked, kitchenRank, KITCHEN_STATUSES, wantedLines, wantedQty } from './model.js';
+import { minorPerUnit } from '../money.js';
+import {
+  POINTS_PER_UNIT,
+  isClosed,
+  isCooked,
+  kitchenRank,
+  KITCHEN_STATUSES,
+  wantedLines,
+  wantedQty,
+} from './model.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -63,4 +72,12 @@ export function ordersByTable(orders) {
 export function tableStatus(ordersAtTable = []) {
   if (ordersAtTable.length === 0) return 'free';
   return ordersAtTable.some((order) => order.billRequested) ? 'billRequested' : 'occupied';
+}
+
+/** The most points that the order can hold, those already redeemed on it included. */
+export function redeemablePoints(order, balance) {
+  const unitsOwned = (balance + order.pointsRedeemed) / POINTS_PER_UNIT;
+  const unitsOwed =
+    (order.subtotal - order.discountTotal + order.pointsDiscount) / minorPerUnit(order.currency);
+  return Math.max(0, Math.floor(Math.min(unitsOwned, unitsOwed))) * POINTS_PER_UNIT;
 }
