@@ -8,6 +8,11 @@ import * as ar from './ar';
 import * as en from './en';
 import { mergeAreas } from './mergeAreas';
 
+// Keys built at run time escape the check of the source. This way a browser test meets them.
+function reportMissing(_languages, _namespace, key, _fallback, _isUpdate, { defaultValue }) {
+  if (defaultValue === undefined) console.error(`There is no string for "${key}".`);
+}
+
 export async function startLanguage() {
   const chosen = useSession.getState().language;
   const language = chosen ?? (getLocales()[0].languageCode === 'ar' ? 'ar' : 'en');
@@ -16,6 +21,9 @@ export async function startLanguage() {
     fallbackLng: 'en',
     resources: { en: { translation: mergeAreas(en) }, ar: { translation: mergeAreas(ar) } },
     interpolation: { escapeValue: false },
+    saveMissing: true,
+    saveMissingPlurals: false,
+    missingKeyHandler: reportMissing,
     react: { useSuspense: false },
   });
   if (!chosen) await saveSession({ language });

@@ -1,12 +1,12 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { colors, fonts, radius } from './tokens';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radius.md / 4,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.inverse,
     primaryContainer: colors.accentTint,
