@@ -1,7 +1,15 @@
-const TESTS = '**/*.test.js';
+import { transform } from 'sucrase';
+
+// These export every file by subpath, so an export counts as used only when something imports it.
+const SUBPATH_PACKAGE = { includeEntryExports: true };
 
 export default {
   ignoreExportsUsedInFile: true,
+  // knip reads .js without JSX, and would silently miss a screen's lazy imports.
+  compilers: {
+    js: (source) =>
+      transform(source, { transforms: ['jsx'], disableESTransforms: true, production: true }).code,
+  },
   workspaces: {
     '.': {
       // Found by folder or file name when the program runs, rather than imported.
@@ -11,12 +19,13 @@ export default {
         'server/db/migrations/*.js',
         'e2e/scenes/*.js',
         'bench/suites/*.js',
-        TESTS,
       ],
       ignoreDependencies: ['patch-package'],
     },
-    // These export every file by subpath, so an export counts as used only when something imports it.
-    '{core,sync,printing}': { entry: [TESTS], includeEntryExports: true },
-    app: { entry: ['index.js', 'src/**/*.{web,native}.js', '__tests__/**/*.test.js'] },
+    core: SUBPATH_PACKAGE,
+    sync: SUBPATH_PACKAGE,
+    printing: SUBPATH_PACKAGE,
+    // expo-system-ui would only matter for a dark or automatic interface style.
+    app: { ignoreDependencies: ['expo-system-ui'] },
   },
 };
