@@ -5,7 +5,7 @@ import { resolveCaller } from '../auth/tokens.js';
 import { requireBranch } from '../branches/reach.js';
 import { acrossAccounts, db, inAccount } from '../db/index.js';
 import { parseInput } from '../http/errors.js';
-import { requireFeature } from '../http/rules.js';
+import { PEOPLE_AND_TERMINALS, requireFeature } from '../http/rules.js';
 import { now, perServer, runtime, withRuntime } from '../runtime.js';
 import { hub } from './hub.js';
 
@@ -31,6 +31,7 @@ async function authorise(message) {
   const { token, branchId: named } = parseInput(greeting, message);
   const caller = await resolveCaller(token);
   if (caller.kind === 'releasedTerminal') refuse('terminal_released', 'This terminal was released.');
+  if (!PEOPLE_AND_TERMINALS.includes(caller.kind)) refuse('forbidden', 'This token may not listen.');
   if (caller.kind === 'apiKey') requireFeature(caller, 'api');
   const branchId = named ?? caller.branchId ?? refuse('invalid_input', 'branchId: required with this token.');
   if (caller.branchId && caller.branchId !== branchId)

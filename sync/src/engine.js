@@ -26,7 +26,6 @@ export function createEngine(options) {
   const queue = createQueue({ store: queueStore, terminalId });
   const receipts = createReceipts({ store: queueStore, terminalId });
   const journal = createJournal({ store: cacheStore, terminalId, newId });
-  const menuCopy = createMenuCopy({ store: cacheStore, terminalId, network, onError });
   const replica = createReplica({ terminalId, queue, receipts, journal, clock, onError });
 
   const serverNow = () => clock.now() + replica.facts().clockOffsetMs;
@@ -62,9 +61,10 @@ export function createEngine(options) {
 
   const onChange = () => tell(options.onState, state());
   const onEvents = (events) => events.forEach((event) => tell(options.onEvent, event));
-  const shared = { replica, queue, network, clock, random, onChange };
+  const shared = { replica, queue, network, clock, random, onChange, onError };
 
-  const exchange = createExchange({ ...shared, menuCopy, onEvents, onError });
+  const menuCopy = createMenuCopy({ ...shared, store: cacheStore, terminalId, wanted: replica.facts });
+  const exchange = createExchange({ ...shared, menuCopy, onEvents });
 
   const dispatcher = createDispatcher({
     ...shared,
@@ -90,6 +90,7 @@ export function createEngine(options) {
     phase = 'stopped';
     feed.stop();
     exchange.stop();
+    menuCopy.stop();
     await dispatcher.settled();
     await replica.close();
   }

@@ -79,6 +79,7 @@ export function createExchange({
     needsSnapshot = Boolean(page.reset);
     if (needsSnapshot) return;
     replica.learn({ menuVersion: page.menuVersion, utcOffsetMinutes: page.utcOffsetMinutes });
+    menuCopy.keepFresh();
     replica.sweep();
     receive(page.events);
     if (replica.facts().cursor < page.head) needsPull = true;
@@ -100,19 +101,12 @@ export function createExchange({
     else if (replica.facts().appliedSeq < answer.appliedSeq) needsPull = true;
   }
 
-  async function refreshMenu() {
-    await menuCopy.fetch(replica.facts());
-    onChange();
-    await menuCopy.save();
-  }
-
   function nextTask() {
     const canUpload = !heldBack && replica.waiting.storedAfter(sentSeq(), 1).length > 0;
     if (status.released) return canUpload ? upload : null;
     if (needsSnapshot || !replica.facts().epoch) return takeSnapshot;
     if (needsPull) return pull;
-    if (canUpload && menuCopy.menu()) return upload;
-    return menuCopy.isStale(replica.facts()) ? refreshMenu : null;
+    return canUpload ? upload : null;
   }
 
   function settleWaiters(isFailure) {
@@ -176,7 +170,6 @@ export function createExchange({
 
   function refresh() {
     refreshTimer = clock.setTimeout(refresh, REFRESH_MS);
-    menuCopy.save();
     check();
   }
 
@@ -197,8 +190,10 @@ export function createExchange({
       run();
     },
 
+    /** The socket is open again, so there is no reason to sit out a wait. */
     hearHead(epoch, head) {
-      if (epoch !== replica.facts().epoch || head > replica.facts().cursor) check();
+      needsPull ||= epoch !== replica.facts().epoch || head > replica.facts().cursor;
+      hurry();
     },
 
     /** Resolves once the stored commands are confirmed; with `fresh`, only after asking the server again. */

@@ -35,6 +35,11 @@ export function createQueue({ store, terminalId }) {
       return commandsAfter(entries, appliedSeq);
     },
 
+    /** If the queue's storage was lost, the numbers that the server has used must not be given again. */
+    skipTo(seq) {
+      lastSeq = Math.max(lastSeq, seq);
+    },
+
     async readAfter(seq) {
       return commandsAfter(await entriesFrom(seq + 1), seq);
     },

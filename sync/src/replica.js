@@ -57,6 +57,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
 
   function learn(news) {
     facts = { ...facts, ...news };
+    queue.skipTo(facts.appliedSeq);
     saveSoon(SAVE_DELAY_MS);
   }
 

@@ -23,14 +23,18 @@ function switchable(network, faults, sockets) {
     ),
     connect({ onMessage, onClose }) {
       const socket = network.connect({
-        onMessage: (message) => (faults.offline || faults.deaf ? socket.close() : onMessage(message)),
+        onMessage(message) {
+          if (faults.offline || faults.deaf) return socket.close();
+          socket.isReady = true;
+          return onMessage(message);
+        },
         onClose() {
           sockets.delete(socket);
           onClose();
         },
       });
       sockets.add(socket);
-      return socket;
+      return { ...socket, close: () => sockets.delete(socket) && socket.close() };
     },
   };
 }
@@ -88,6 +92,7 @@ export async function startTill(server, shop, { role = 'cashier', branchId, canP
     state,
     dispatchAll,
     watch: (listener) => listeners.add(listener),
+    isListening: () => [...sockets].some(({ isReady }) => isReady),
     stop: () => till.engine.stop(),
 
     until: (holds) =>
