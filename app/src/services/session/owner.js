@@ -7,7 +7,7 @@ import { ownerSessionOf } from './refresh';
 import { revokeToken } from './staff';
 
 async function openOwnerSession(route, credentials) {
-  const { token } = (await api.post(route, credentials)).data;
+  const { token } = (await api.post(route, credentials, { anonymous: true })).data;
   return ownerSessionOf((await api.get('/session', bearer(token))).data, token);
 }
 
