@@ -45,11 +45,11 @@ test('a station keeps its choice across a restart, bumps lines and tickets, and 
   await grill.action('preparing').click();
   await grill.text('kitchen.empty.title').waitFor();
   await grill.button('kitchen.recall').click();
-  await grill.button('2 Burger').waitFor();
+  await grill.text('2 Burger').waitFor();
   await expect.poll(lineStatuses(shop, order)).toEqual(['preparing', 'ready', 'pending']);
 
   await grill.page.reload();
-  await grill.button('2 Burger').waitFor();
+  await grill.text('2 Burger').waitFor();
   expect(await grill.text('1 Cola').count()).toBe(0);
 });
 
@@ -125,7 +125,7 @@ test("timers follow the server's clock, turn amber and red, and tickets outlast 
     .text(/^Offline/)
     .first()
     .waitFor();
-  const head = kitchen.button(`#${order.number} Takeaway · Grill`);
+  const head = kitchen.button(new RegExp(`^#${order.number}`));
   const colour = () => head.evaluate((element) => getComputedStyle(element).backgroundColor);
   await kitchen.page.clock.setSystemTime(wrongNowMs + 13 * MINUTE_MS);
   await expect.poll(colour).toBe('rgb(245, 158, 11)');

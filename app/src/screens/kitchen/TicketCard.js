@@ -45,7 +45,6 @@ const Head = ({ card, onPress }) => {
   const mark = markOf(card);
   return (
     <Touchable
-      label={`${orderLabel(order)} ${where}`}
       onPress={onPress}
       style={[styles.head, grounds[ground]]}
     >

@@ -20,7 +20,7 @@ export const TicketLine = ({ order, line, ticketStatus, onTicketPress }) => {
   };
 
   return (
-    <Touchable label={title} selected={isStruck} onPress={press} style={styles.line}>
+    <Touchable selected={isStruck} onPress={press} style={styles.line}>
       <Text
         bold
         size="title"
