@@ -1,4 +1,5 @@
 import { nextKitchenStatus, ticketUrgency } from '@cloud-pos/core/orders/kitchenCards';
+import { wantedLines } from '@cloud-pos/core/orders/model';
 import { orderLabel } from '@cloud-pos/core/orders/views';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,10 +45,7 @@ const Head = ({ card, onPress }) => {
   const where = isWhole ? destinationOf(t, order) : `${destinationOf(t, order)} · ${station}`;
   const mark = markOf(card);
   return (
-    <Touchable
-      onPress={onPress}
-      style={[styles.head, grounds[ground]]}
-    >
+    <Touchable onPress={onPress} style={[styles.head, grounds[ground]]}>
       <Row spread>
         <LtrText bold size="heading" color={ink}>
           {orderLabel(order)}
@@ -72,8 +70,10 @@ export const TicketCard = memo(function TicketCard({ card }) {
   const { t } = useTranslation();
   const { order, ticket, lines, status } = card;
   const isCancelled = status === 'cancelled';
+  // Serving a whole order also hands over what never showed here: paper lines and items with no station.
+  const moving = card.isWhole ? wantedLines(order) : lines;
   const advance = () =>
-    isCancelled ? acknowledgeTicket(order, ticket) : bumpLines(order, lines, nextKitchenStatus(status));
+    isCancelled ? acknowledgeTicket(order, ticket) : bumpLines(order, moving, nextKitchenStatus(status));
   return (
     <View style={styles.cell}>
       <View
