@@ -97,6 +97,8 @@ export class Change {
   /** Untouched lines keep their identity, so that a screen redraws only what changed. */
   result() {
     for (const order of this.drafts.values()) {
+      const byOthers = order.lastChanges.filter(({ by }) => by !== this.terminalId);
+      order.lastChanges = [this.stamp(order), ...byOthers.slice(0, 1)];
       const before = new Map(this.original(order.id)?.lines.map((line) => [line.id, line]));
       order.lines = order.lines.map((line) => {
         const old = before.get(line.id);

@@ -106,6 +106,24 @@ test('lines and cash follow an order that was merged meanwhile', () => {
   expect(branch.get('other')).toMatchObject({ due: 250, notes: [] });
 });
 
+test.each([
+  ['paid', (till) => till.payCash(), { juice: 1 }, 2500],
+  ['changed', (till) => till.run('line.remove', { lineIds: ['cola'] }), { burger: 1, juice: 1 }, 500],
+])('an order split off one that was %s meanwhile keeps its own food and cash', (_, act, kept, refundDue) => {
+  const upload = branch.offline('B', (till) => {
+    till.run('order.split', { toOrderId: 'part', lines: [{ lineId: 'burger' }, { lineId: 'cola' }] });
+    till.add({ juice: 1 }, { orderId: 'part' });
+    till.payCash(undefined, { orderId: 'part' });
+  });
+  act(branch);
+  upload();
+  expect(quantities(branch.get('part'))).toEqual(kept);
+  expect(branch.get('part')).toMatchObject({ status: 'paid', refundDue });
+  expect(branch.get().notes.map(({ command, line }) => `${command} ${line.name}`)).toContain(
+    'order.split cola',
+  );
+});
+
 test('an emptied order is discarded, and a late line brings it back', () => {
   const upload = branch.offline('B', (till) => till.add({ juice: 1 }));
   expect(branch.run('line.remove', { lineIds: ['burger', 'cola'] }).discarded).toBe(true);

@@ -66,6 +66,8 @@ export const newOrder = (id, { at, staffId, terminalId }, header) => ({
   voidReason: null,
   discarded: false,
   closed: null,
+  // The latest change by each of the last two authors: enough to tell any terminal whether it missed one.
+  lastChanges: [],
   handedOverAt: null,
   ticketsClearAt: null,
   createdAt: at,

@@ -3,6 +3,8 @@ import { abandon, requireNoPendingPayment, requireOpen } from '../closing.js';
 import { derive } from '../derive.js';
 import { createSibling } from '../details.js';
 import { appendLines, requireLine, separateUnits } from '../lineParts.js';
+import { billedLines, isClosed } from '../model.js';
+import { removedLine } from '../tickets.js';
 
 function editMovable(change, order) {
   requireOpen(order);
@@ -46,19 +48,50 @@ function merge(change, target, { fromOrderId }) {
   abandon(change, from, { discarded: true, mergedInto: to.id });
 }
 
-/** Moves lines, or some units of them, to an existing order or a new one. */
-function split(change, source, { toOrderId, lines: parts, details }) {
-  const from = editMovable(change, source);
-  const to = change.find(toOrderId)
-    ? editMovable(change, change.current(toOrderId))
-    : createSibling(change, from, toOrderId, details);
-  if (new Set(parts.map(({ lineId }) => lineId)).size < parts.length)
-    refuse('id_conflict', 'A line is named twice.');
-  const lines = parts.map(({ lineId, qty }, index) => {
+function splitParts(change, from, to, parts) {
+  const lines = parts.map(({ lineId, qty, newLineId }) => {
     const line = requireLine(from, lineId);
-    return separateUnits(change, from, line, qty ?? line.qty, `${change.command.id}-${index}`);
+    return separateUnits(change, from, line, qty ?? line.qty, newLineId);
   });
   moveLines(change, from, to, lines);
+}
+
+/**
+ * A terminal may already have added food and taken cash on the new order, so that order is made whatever has
+ * happened to the old one meanwhile. What can no longer move stays where it is, with a note.
+ */
+function splitLate(change, source, { toOrderId, details }, parts) {
+  const from = change.edit(source);
+  const to = createSibling(change, from, toOrderId, details);
+  const isFree = !isClosed(from) && from.pendingAmount === 0;
+  const isThere = ({ lineId, qty = 1 }) =>
+    billedLines(from).some((line) => line.id === lineId && line.qty >= qty);
+  const moving = parts.filter((part) => isFree && isThere(part));
+  splitParts(change, from, to, moving);
+  for (const { lineId } of parts.filter((part) => !moving.includes(part))) {
+    const { order, line } = change.locate(lineId, from);
+    change.keepAsNote(from, line ?? removedLine(order, lineId));
+    to.movedLines = { ...to.movedLines, [lineId]: order.id };
+  }
+  if (moving.length === 0) abandon(change, to, { discarded: true });
+}
+
+/** Moves lines, or some units of them, to an existing order or a new one. */
+function split(change, source, data) {
+  const { id, orderId } = change.command;
+  const parts = data.lines.map((part, index) => ({ ...part, newLineId: `${id}-${index}` }));
+  if (new Set(parts.map(({ lineId }) => lineId)).size < parts.length) {
+    refuse('id_conflict', 'A line is named twice.');
+  }
+  const existing = change.find(data.toOrderId);
+  const isLate = source.id !== orderId || source.lastChanges.some((stamp) => change.missed(stamp));
+  if (!existing && isLate) return splitLate(change, source, data, parts);
+
+  const from = editMovable(change, source);
+  const to = existing
+    ? editMovable(change, change.current(existing.id))
+    : createSibling(change, from, data.toOrderId, data.details);
+  splitParts(change, from, to, parts);
   if (derive(from).refundDue > 0) refuse('order_part_paid', 'What stays must cover what is already paid.');
 }
 
