@@ -29,4 +29,3 @@ export const rate = decimal.refine((value) => Number(value) > 0, 'rate_invalid')
 export const currency = z.string('required').toUpperCase().refine(isCurrency, 'currency_unknown');
 export const time = z.int('time_invalid').min(0, 'time_invalid').max(YEAR_2200_MS, 'time_invalid');
 export const qty = z.int('qty_range').min(1, 'qty_range').max(MAX_QTY, 'qty_range');
-export { MAX_QTY };

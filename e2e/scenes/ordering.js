@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { cartLine, chooseAction, itemCard, orderCard, startOrder, tableTile } from '../support/ordering.js';
+import {
+  cartLine,
+  chooseAction,
+  itemCard,
+  openCart,
+  openLine,
+  orderCard,
+  startOrder,
+  tableTile,
+} from '../support/ordering.js';
 import { startWaiter } from '../support/waiter.js';
 
 const MINUTE_MS = 60_000;
@@ -31,6 +40,7 @@ async function fillRestaurant(stage) {
   const sent = async (minutesAgo, dishes, details) => {
     waiter.faults.clockErrorMs = -minutesAgo * MINUTE_MS;
     const orderId = await waiter.open(dishes, details);
+    await waiter.sync();
     await waiter.send(orderId);
     return orderId;
   };
@@ -108,7 +118,11 @@ const busy = (name, show, extras) => ({
   name,
   ...extras,
   async show(till, stage) {
-    if (!menus.has(stage.server)) menus.set(stage.server, await fillRestaurant(stage));
+    if (!menus.has(stage.server)) {
+      menus.set(stage.server, await fillRestaurant(stage));
+      // Clears the news of orders turning ready.
+      await till.page.reload();
+    }
     const itemName = (english) =>
       menus.get(stage.server).items.find((item) => item.name === english)[
         till.language === 'ar' ? 'nameAr' : 'name'
@@ -148,8 +162,7 @@ const onMap = (name, show) =>
     await show?.(till);
   });
 
-const openLine = (dish) => (till, itemName) =>
-  till.button('editor.line.open', { name: itemName(dish) }).click();
+const onLine = (dish) => (till, itemName) => openLine(till, itemName(dish));
 
 export default [
   { name: 'order-board-empty', show: (till) => till.text('board.empty.title').waitFor() },
@@ -158,14 +171,14 @@ export default [
   onOrder('order-editor', 'Chicken burger', undefined, { docs: { 'en-1280x800': 'order-editor.png' } }),
   inSheet('order-cart', async (till) => {
     await till.resize('600x960');
-    await till.button('editor.viewCart').click();
+    await openCart(till);
   }),
   inSheet('order-modifiers', async (till, itemName) => {
     await itemCard(till, itemName('Beef burger')).click();
     await till.role('checkbox').first().click();
   }),
-  inSheet('order-line', openLine('Lemon mint')),
-  inSheet('order-sent-line', openLine('Chicken burger')),
+  inSheet('order-line', onLine('Lemon mint')),
+  inSheet('order-sent-line', onLine('Chicken burger')),
   inSheet('order-scan', async (till) => {
     await till.button('editor.scan.title').click();
     await till.text('editor.scan.noCamera').waitFor();

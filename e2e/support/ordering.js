@@ -1,11 +1,16 @@
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-const startingWith = (text) => new RegExp(`^${escaped(text)}`);
+export const startingWith = (text) => new RegExp(`^${escaped(text)}`);
 
-export const itemCard = (till, name) => till.button(startingWith(`${name}, `));
+export const itemCard = (till, name) =>
+  till.page
+    .getByTestId('item-card')
+    .filter({ has: till.page.getByText(name, { exact: true }), visible: true });
 export const cartLine = (till, name) =>
   till.page.getByTestId('cart-line').filter({ hasText: name, visible: true });
 export const orderCard = (till, text) =>
   till.page.getByTestId('order-card').filter({ hasText: text, visible: true });
+export const modifierOption = (till, name) =>
+  till.role('radio', startingWith(name)).or(till.role('checkbox', startingWith(name)));
 export const sendButton = (till) => till.button(startingWith(till.t('editor.send')));
 
 /** Matches whatever the table's status, unless one is given: free, occupied or billRequested. */
@@ -43,8 +48,7 @@ export async function openTable(till, label) {
 export async function ringItem(till, name, modifierNames = []) {
   await itemCard(till, name).click();
   if (modifierNames.length === 0 && !(await till.heading(name).isVisible())) return;
-  for (const modifier of modifierNames)
-    await till.role('radio', modifier).or(till.role('checkbox', modifier)).click();
+  for (const modifier of modifierNames) await modifierOption(till, modifier).click();
   await till.button('common.add').click();
   await till.heading(name).waitFor({ state: 'hidden' });
 }
@@ -63,6 +67,8 @@ export async function payExactCash(till) {
   await till.field('editor.search').waitFor({ state: 'hidden' });
 }
 
+export const openLine = (till, name) => cartLine(till, name).getByRole('button').first().click();
+export const openCart = (till) => till.page.getByTestId('cart-summary').click();
 export const openPayment = (till) => till.button('editor.pay').click();
 export const leaveEditor = (till) => till.button('common.back').click();
 
@@ -80,3 +86,15 @@ export async function voidOrder(till, { pin, made = false } = {}) {
   if (pin) await till.enterPin(pin);
   await till.field('editor.search').waitFor({ state: 'hidden' });
 }
+
+/** A till on a new takeaway order, in a new shop unless one is given. */
+export async function tillInEditor(stage, { shop: given, ...options } = {}) {
+  const shop = given ?? (await stage.createShop());
+  const till = await stage.openTill(shop, options);
+  await startOrder(till);
+  return { shop, till };
+}
+
+/** The branch's orders as the server has them, newest first. */
+export const storedOrders = async ({ owner, branch }) =>
+  (await owner.get(`/orders?branchId=${branch.id}`)).data;

@@ -1,4 +1,5 @@
 import { orderLabel } from '@cloud-pos/core/orders/views';
+import { I18nManager } from 'react-native';
 import { formatDateTime, formatMoment, formatTime } from '../../services/dates';
 import { serverNow } from '../../services/till';
 
@@ -10,12 +11,15 @@ export const TYPE_ICONS = {
   delivery: 'bicycle-outline',
 };
 
-export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+// The mark keeps two Latin parts from running together as one left-to-right phrase.
+export const joinParts = (parts) => parts.filter(Boolean).join(I18nManager.isRTL ? ' \u200f· ' : ' · ');
 
-/** "#42" or "B-17". Arabic spells the sign out, which would otherwise jump to the far side of the digits. */
+/** "#42" or "B-17". In Arabic a word leads, which keeps the text reading from the right. */
 export function orderName(order, t) {
   const label = orderLabel(order);
-  return label.startsWith('#') ? t('orders.numbered', { number: label.slice(1) }) : label;
+  return label.startsWith('#')
+    ? t('orders.numbered', { number: label.slice(1) })
+    : t('orders.referenced', { reference: label });
 }
 
 const dayOf = (atMs) => formatMoment(atMs, 'YYYY-MM-DD');

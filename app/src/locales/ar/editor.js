@@ -22,9 +22,9 @@ export default {
     message: 'المس صنفًا، أو امسح الباركود.',
   },
   send: 'إرسال للمطبخ',
-  sendBrief: 'إرسال',
+
   fire: 'إرسال المعلّق',
-  fireBrief: 'المعلّق',
+
   exactCash: 'نقدًا بالضبط',
   pay: 'دفع',
   addressFirst: 'يحتاج طلب التوصيل إلى عميل وعنوان أولًا.',
@@ -51,7 +51,7 @@ export default {
     between: 'اختر من {{min}} إلى {{max}}',
   },
   line: {
-    open: 'تعديل {{name}}',
+    openHint: 'لتعديل الكمية أو الملاحظة أو الخصم',
     qty: 'الكمية',
     note: 'ملاحظة',
     noteExample: 'بدون بصل',

@@ -1,5 +1,6 @@
 export default {
   numbered: 'رقم {{number}}',
+  referenced: 'رقم {{reference}}',
   table: 'الطاولة',
   atTable: 'طاولة {{table}}',
   pickupAt: 'الاستلام {{time}}',

@@ -18,9 +18,9 @@ export default {
     message: 'Tap an item, or scan its barcode.',
   },
   send: 'Send to kitchen',
-  sendBrief: 'Send',
+
   fire: 'Fire held items',
-  fireBrief: 'Fire',
+
   exactCash: 'Exact cash',
   pay: 'Pay',
   addressFirst: 'A delivery needs a customer and an address first.',
@@ -47,7 +47,7 @@ export default {
     between: 'Choose {{min}} to {{max}}',
   },
   line: {
-    open: 'Change {{name}}',
+    openHint: 'Changes the quantity, note or discount',
     qty: 'Quantity',
     note: 'Note',
     noteExample: 'No onion',

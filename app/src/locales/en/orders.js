@@ -1,5 +1,6 @@
 export default {
   numbered: '#{{number}}',
+  referenced: '{{reference}}',
   table: 'Table',
   atTable: 'Table {{table}}',
   pickupAt: 'Pickup at {{time}}',

@@ -24,7 +24,9 @@ export const OrderCard = memo(({ order }) => {
     .slice(0, SHOWN_LINES)
     .map((line) => t('board.line', { qty: wantedQty(line), name: nameOf(line) }));
   const guest =
-    joinParts([typeDetail(order, t), order.customer?.name]) || order.externalRef || t('board.walkIn');
+    joinParts([!order.table && order.customer?.name, typeDetail(order, t)]) ||
+    order.externalRef ||
+    t('board.walkIn');
   const step = nextStep(order);
   return (
     <View testID="order-card" style={styles.cell}>

@@ -1,7 +1,6 @@
-import { MAX_QTY } from '@cloud-pos/core/fields';
 import { branchTerms, buildLine, findByBarcode, modifierGroupsOf } from '@cloud-pos/core/menu';
 import { cashCommand } from '@cloud-pos/core/orders/cash';
-import { unsentLines } from '@cloud-pos/core/orders/model';
+import { MAX_QTY, unsentLines } from '@cloud-pos/core/orders/model';
 import i18next from 'i18next';
 import { absorbDoubleTap } from '../../components/orders/TapShield';
 import { haptics } from '../../services/haptics';

@@ -27,12 +27,19 @@ function seatsPath(seats) {
   return [...side(9, Math.ceil(alongSides / 2)), ...side(91, Math.floor(alongSides / 2)), ...ends].join('');
 }
 
-export const TableShape = memo(({ seats, status }) => {
+export const TableShape = memo(({ seats, status, label }) => {
   const look = TABLE_LOOKS[status];
   const isRound = seats <= 2;
   const width = isRound ? 70 : 78;
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+    <Svg
+      role="img"
+      aria-label={label}
+      width="100%"
+      height="100%"
+      viewBox="0 0 100 100"
+      style={StyleSheet.absoluteFill}
+    >
       <Path d={seatsPath(seats)} stroke={colors[look.seat]} strokeWidth={6} strokeLinecap="round" />
       <Rect
         x={50 - width / 2}

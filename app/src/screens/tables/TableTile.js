@@ -24,12 +24,12 @@ const Tile = ({ id, label, seats, orders, size, onPress }) => {
   const [first] = orders;
   const mark = markOf(orders, t);
   return (
-    <Touchable
-      label={`${t('orders.atTable', { table: label })}: ${t(`orders.tableStatus.${status}`)}`}
-      onPress={() => onPress(id)}
-      style={styles.tile}
-    >
-      <TableShape seats={seats} status={status} />
+    <Touchable onPress={() => onPress(id)} style={styles.tile}>
+      <TableShape
+        seats={seats}
+        status={status}
+        label={`${t('orders.atTable', { table: label })}: ${t(`orders.tableStatus.${status}`)}`}
+      />
       <Text
         bold
         size={isRoomy && label.length < 7 ? 'title' : 'label'}

@@ -39,7 +39,7 @@ const MIN_CELL = 96;
 const MAX_CELL = 176;
 
 /** The grid that shows `placed` within `width`. With `hasRoom` it has empty cells to drag to. */
-export function measureFloor(placed, { width, height }, hasRoom) {
+export function measureFloor(placed, { width, height }, hasRoom = false) {
   const used = (axis) => Math.max(...placed.map((table) => table[axis])) + 1;
   const fitted = Math.min(width / Math.max(used('x'), USUAL_COLUMNS), height / used('y'));
   const cell = Math.floor(Math.min(MAX_CELL, Math.max(MIN_CELL, fitted)));

@@ -1,4 +1,4 @@
-import { MAX_QTY } from '@cloud-pos/core/fields';
+import { MAX_QTY } from '@cloud-pos/core/orders/model';
 import { formatAmount } from '@cloud-pos/core/money';
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ export const CartLine = memo(({ lineId }) => {
   return (
     <View testID="cart-line" style={styles.line}>
       <Touchable
-        label={t('editor.line.open', { name })}
+        accessibilityHint={t('editor.line.openHint')}
         disabled={isVoided}
         onPress={() => editor.openSheet('line', { lineId })}
         style={styles.words}

@@ -18,15 +18,13 @@ export const SendButton = ({ brief }) => {
   const fires = fresh === 0 && held > 0;
   const count = fires ? held : fresh;
   const action = t(fires ? 'editor.fire' : 'editor.send');
-  const shown = brief ? t(fires ? 'editor.fireBrief' : 'editor.sendBrief') : action;
-  const withCount = (label) => (count > 0 ? `${label} (${count})` : label);
+
   return (
     <Button
       size="medium"
       variant={brief ? 'slate' : 'dark'}
       icon={brief ? undefined : 'flame-outline'}
-      label={withCount(shown)}
-      aria-label={withCount(action)}
+      label={count > 0 ? `${action} (${count})` : action}
       disabled={count === 0}
       onPress={() => sendToKitchen(editor, { held: fires })}
       style={brief && styles.share}

@@ -20,7 +20,8 @@ export const SummaryBar = () => {
   return (
     <View style={styles.bar}>
       <Touchable
-        label={t('editor.viewCart')}
+        testID="cart-summary"
+        accessibilityHint={t('editor.viewCart')}
         onPress={() => store.setState({ isCartOpen: true })}
         style={styles.summary}
       >

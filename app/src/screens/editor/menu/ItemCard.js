@@ -36,7 +36,7 @@ export const ItemCard = memo(({ item, name, icon, tone = 'neutral', compact }) =
 
   return (
     <Card
-      label={[name, price, note].filter(Boolean).join(', ')}
+      testID="item-card"
       onPress={() => pickItem(editor, item)}
       onLongPress={() => editor.openSheet('item', { itemId: item.id })}
       style={[styles.card, compact && styles.compact, isSoldOut && styles.soldOut]}

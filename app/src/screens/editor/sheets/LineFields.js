@@ -1,4 +1,4 @@
-import { MAX_QTY } from '@cloud-pos/core/fields';
+import { MAX_QTY } from '@cloud-pos/core/orders/model';
 import { unmetGroup } from '@cloud-pos/core/menu';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,6 @@ const Option = ({ modifier, currency, isSingle, selected, disabled, onPress }) =
   return (
     <Touchable
       role={isSingle ? 'radio' : 'checkbox'}
-      label={nameOf(modifier)}
       selected={selected}
       disabled={disabled}
       onPress={onPress}
