@@ -1,13 +1,19 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from './config.js';
 import { migrate } from './db/migrate.js';
 import { openDatabase } from './db/open.js';
 import { errorHandler, invalidInput } from './http/errors.js';
-import { ignoreEmptyBodies, MAX_BODY_BYTES, refuseDeepBodies } from './http/limits.js';
+import {
+  ignoreEmptyBodies,
+  MAX_BODY_BYTES,
+  MAX_SOCKET_MESSAGE_BYTES,
+  refuseDeepBodies,
+} from './http/limits.js';
 import { guardRoutes } from './http/rules.js';
 import { serveWebApp } from './http/webApp.js';
 import { createJobRunner } from './jobs/runner.js';
@@ -103,6 +109,12 @@ export async function buildServer({ config, clock = Date, logStream }) {
     // Any origin may call: requests carry a bearer token, and no cookie is ever set.
     await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
     await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+    await app.register(websocket, {
+      options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+      errorHandler: (_error, socket) => socket.terminate(),
+      // A polite close would wait half a minute for each tablet that has left the network.
+      preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
+    });
     await serveWebApp(app, config);
     await app.register((api) => registerSubjects(api, subjects));
     await app.ready();

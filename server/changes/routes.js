@@ -1,11 +1,9 @@
 import { refuse } from '@cloud-pos/core/refusal';
-import websocket from '@fastify/websocket';
 import { isPostgres } from '../db/index.js';
 import { PUBLIC } from '../http/rules.js';
 import { hub } from './hub.js';
 import { acceptSocket, closeRevokedSockets, dropSilentSockets } from './sockets.js';
 
-const MAX_MESSAGE_BYTES = 4096;
 const WATCH_EVERY_MS = 1000;
 
 export const statuses = { upgrade_required: 426 };
@@ -50,12 +48,6 @@ function watchSockets(app, relay) {
 
 export async function routes(app) {
   watchSockets(app, isPostgres() ? await startRelay(app.runtime.config.databaseUrl) : null);
-  await app.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
-    errorHandler: (_error, socket) => socket.terminate(),
-    // A polite close would wait half a minute for each tablet that has left the network.
-    preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
-  });
 
   app.route({
     method: 'GET',

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { currentContext, runtime, withContext } from '../runtime.js';
+import { isDatabaseOutage } from './outage.js';
 import { EVERY_ACCOUNT } from './scopedCompiler.js';
 
 const openTransaction = () => {
@@ -64,6 +65,8 @@ export async function savepoint(work) {
     await run('release savepoint part');
     return result;
   } catch (error) {
+    // The whole transaction is lost by now, and a failing rollback would hide why.
+    if (isDatabaseOutage(error)) throw error;
     callbacks.length = callbackCount;
     await run('rollback to savepoint part');
     await run('release savepoint part');

@@ -1,6 +1,7 @@
 import { refuse } from '@cloud-pos/core/refusal';
 
 export const MAX_BODY_BYTES = 1024 * 1024;
+export const MAX_SOCKET_MESSAGE_BYTES = 4096;
 const MAX_NESTING = 16;
 
 function isNestedPast(value, levelsLeft) {
