@@ -27,6 +27,13 @@ test('a terminal gets everything it sells with, in the order it was added', asyn
   expect(menu.items.at(-1).tax).toMatchObject({ percent: '5', inclusive: false });
 });
 
+test('the stations are those of the live items', async () => {
+  const stations = async () => (await owner.get(`/stations?brandId=${shop.brand.id}`)).data;
+  expect(await stations()).toEqual([{ name: 'Bar' }, { name: 'Grill' }]);
+  await owner.delete(`/items/${shop.items.cola.id}`);
+  expect(await stations()).toEqual([{ name: 'Grill' }]);
+});
+
 test('every change shows at once, on another server process too', async () => {
   const second = await startTestServer({ sharing: server });
   const read = () => second.client(owner.token).get(`/branches/${shop.branch.id}/menu`);

@@ -6,6 +6,7 @@ import { categories, items, modifierGroups, taxRates } from './catalogue.js';
 import { loadMenu } from './load.js';
 import { promotions } from './promotions.js';
 import { addSampleMenu } from './sample.js';
+import { listStations } from './stations.js';
 
 export function routes(app) {
   for (const kind of [taxRates, categories, items, modifierGroups, promotions]) recordRoutes(app, kind);
@@ -17,6 +18,18 @@ export function routes(app) {
       schema: { summary: 'Everything that a terminal in this branch needs in order to sell' },
     },
     ({ params }) => loadMenu(params.id),
+  );
+
+  app.get(
+    '/stations',
+    {
+      rule: { right: 'menu.view' },
+      schema: {
+        summary: 'List the stations that items go to',
+        querystring: z.object({ brandId: id.optional() }),
+      },
+    },
+    ({ caller, query }) => listStations(caller, query),
   );
 
   app.post(

@@ -1,4 +1,6 @@
+import { withinBrands } from '../branches/reach.js';
 import { db } from '../db/index.js';
+import { liveRows } from '../records/references.js';
 import { sortKeyOf } from '../records/search.js';
 
 /**
@@ -15,4 +17,16 @@ export async function knownStation(typed) {
     .returning('name')
     .executeTakeFirst();
   return name;
+}
+
+/** The stations that live items go to. There are few, so one page holds them all. */
+export async function listStations(caller, filters) {
+  const data = await withinBrands(liveRows('items'), caller)
+    .select('station as name')
+    .distinct()
+    .where('station', 'is not', null)
+    .where((eb) => eb.and(filters))
+    .orderBy('station')
+    .execute();
+  return { data, next: null };
 }
