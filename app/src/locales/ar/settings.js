@@ -43,8 +43,6 @@ export default {
     add: 'إضافة طاولة',
     empty: 'لا توجد طاولات بعد',
     emptyHint: 'أضف طاولاتك هنا، ثم رتّبها على خريطة الطاولات.',
-    labelHint: 'اسم قصير مثل T1',
-    seats: 'عدد المقاعد',
     seatCount_zero: 'بلا مقاعد',
     seatCount_one: 'مقعد واحد',
     seatCount_two: 'مقعدان',

@@ -23,7 +23,7 @@ export default {
   assign: 'Assign driver',
   collect: 'Take payment',
   toCollect: 'To collect',
-  details: 'Delivery \u2066{{order}}\u2069',
+  details: 'Delivery {{order}}',
   openOrder: 'Open order',
   driver: 'Driver',
   noDrivers: 'This branch has no drivers yet. A manager or dispatcher adds them under Drivers.',

@@ -43,8 +43,6 @@ export default {
     add: 'Add table',
     empty: 'No tables yet',
     emptyHint: 'Add your tables here, then arrange them on the table map.',
-    labelHint: 'Short, such as T1',
-    seats: 'Seats',
     seatCount_one: '{{count}} seat',
     seatCount_other: '{{count}} seats',
   },

@@ -4,8 +4,6 @@ import { FieldRow } from '../../components/records';
 
 export const BLANK_ADDRESS = { label: null, line: '', area: null, notes: null };
 
-export const addressText = ({ line, area }) => [line, area].filter(Boolean).join(' · ');
-
 export const NameAndPhoneFields = ({ control }) => {
   const { t } = useTranslation();
   return (

@@ -12,9 +12,9 @@ import {
   SearchBox,
   Sheet,
 } from '../../components';
+import { addressText, joinParts } from '../../components/orders/orderText';
 import { useAllRecords, useRecordPages, useSearchText } from '../../components/records';
 import { useTill } from '../../stores/tillStore';
-import { addressText } from './CustomerFields';
 import {
   addressesOnOrders,
   customersOnTill,
@@ -101,8 +101,8 @@ const AddressChoices = ({ customer, onPick }) => {
           <ListRow
             key={address.id}
             icon="location-outline"
-            label={addressText(address)}
-            detail={[address.label, address.notes].filter(Boolean).join(' · ')}
+            label={addressText(address, t)}
+            detail={joinParts([address.label, address.notes])}
             onPress={() => onPick({ customer, address: addressOnOrder(address) })}
           />
         ))}

@@ -1,14 +1,14 @@
-import { orderLabel } from '@cloud-pos/core/orders/views';
 import { addressSchema } from '@cloud-pos/core/records/customers';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount, Badge, Button, InnerTabs, LtrText, Row, Sheet } from '../../components';
+import { addressText, joinParts, orderName } from '../../components/orders/orderText';
 import { RecordForm, RecordList, useRecord } from '../../components/records';
 import { formatDateTime } from '../../services/dates';
 import { space } from '../../styles/tokens';
-import { AddressFields, addressText, BLANK_ADDRESS } from './CustomerFields';
+import { AddressFields, BLANK_ADDRESS } from './CustomerFields';
 import { customerRecord } from './customerRecord';
 
 const ONE_COLUMN = 800;
@@ -24,7 +24,7 @@ const PastOrders = ({ customerId }) => {
       words={{ empty: t('customers.orders.empty'), emptyHint: t('customers.orders.emptyHint') }}
       minCardWidth={ONE_COLUMN}
       row={(order) => ({
-        title: `${t(`common.orderType.${order.type}`)} \u2066${orderLabel(order)}\u2069`,
+        title: joinParts([orderName(order, t), t(`common.orderType.${order.type}`)]),
         detail: `${formatDateTime(order.createdAt)} · ${t(`common.orderStatus.${order.status}`)}`,
         end: <Amount bold withCode value={order.total} currency={order.currency} />,
       })}
@@ -46,8 +46,8 @@ const Addresses = ({ customerId }) => {
       }}
       minCardWidth={ONE_COLUMN}
       row={(address) => ({
-        title: addressText(address),
-        detail: [address.label, address.notes].filter(Boolean).join(' · '),
+        title: addressText(address, t),
+        detail: joinParts([address.label, address.notes]),
       })}
       form={{
         schema: addressSchema,

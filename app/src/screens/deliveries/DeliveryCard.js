@@ -1,13 +1,12 @@
-import { orderLabel } from '@cloud-pos/core/orders/views';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount, Badge, Button, Card, Elapsed, IconButton, LtrText, Row, Text } from '../../components';
+import { addressText, orderName } from '../../components/orders/orderText';
 import { useClock } from '../../hooks/useClock';
 import { formatTime } from '../../services/dates';
 import { space } from '../../styles/tokens';
-import { addressText } from '../customers/CustomerFields';
 import { changeDelivery } from './stages';
 
 const STATUS_TONES = {
@@ -52,11 +51,11 @@ export const DeliveryCard = memo(function DeliveryCard({ order, onOpen }) {
   const isPaid = order.paidAt !== null;
   const isInShop = delivery.status === 'pending' || delivery.status === 'assigned';
   return (
-    <Card style={styles.card}>
+    <Card role="group" aria-label={orderName(order, t)} style={styles.card}>
       <Row>
-        <LtrText bold size="title">
-          {orderLabel(order)}
-        </LtrText>
+        <Text bold size="title">
+          {orderName(order, t)}
+        </Text>
         <Text size="caption" color="textSoft" numberOfLines={1} style={styles.grow}>
           {t(`common.source.${order.source}`)}
         </Text>
@@ -72,7 +71,7 @@ export const DeliveryCard = memo(function DeliveryCard({ order, onOpen }) {
           </LtrText>
         </Row>
         <Text size="caption" color="textSoft" numberOfLines={2}>
-          {address ? addressText(address) : t('deliveries.noAddress')}
+          {address ? addressText(address, t) : t('deliveries.noAddress')}
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
           <Badge tone={STATUS_TONES[delivery.status]} label={t(`deliveries.status.${delivery.status}`)} />
@@ -100,7 +99,7 @@ export const DeliveryCard = memo(function DeliveryCard({ order, onOpen }) {
         <IconButton
           variant="outline"
           icon="ellipsis-horizontal"
-          label={t('deliveries.details', { order: orderLabel(order) })}
+          label={t('deliveries.details', { order: orderName(order, t) })}
           onPress={() => onOpen(order.id)}
         />
       </Row>

@@ -1,13 +1,12 @@
-import { orderLabel } from '@cloud-pos/core/orders/views';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Pill, Row, Sheet, Text } from '../../components';
+import { addressText, orderName } from '../../components/orders/orderText';
 import { Field } from '../../components/form';
 import { confirm } from '../../services/confirm';
 import { formatTime } from '../../services/dates';
 import { serverNow } from '../../services/till';
 import { useTill } from '../../stores/tillStore';
-import { addressText } from '../customers/CustomerFields';
 import { changeDelivery } from './stages';
 
 const ETA_MINUTES = [15, 30, 45, 60, 90];
@@ -103,14 +102,14 @@ export const DeliverySheet = ({ order, onClose }) => {
 
   return (
     <Sheet
-      title={t('deliveries.details', { order: orderLabel(order) })}
+      title={t('deliveries.details', { order: orderName(order, t) })}
       subtitle={customer?.name}
       footer={footer}
       onClose={onClose}
     >
       <Text selectable>
         {address
-          ? [addressText(address), address.notes].filter(Boolean).join('\n')
+          ? [addressText(address, t), address.notes].filter(Boolean).join('\n')
           : t('deliveries.noAddress')}
       </Text>
       {delivery.status === 'delivered' ? (

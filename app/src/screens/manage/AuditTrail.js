@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components';
+import { joinParts } from '../../components/orders/orderText';
 import { RecordList } from '../../components/records';
 import { formatDateTime } from '../../services/dates';
 
@@ -12,7 +13,6 @@ const ICONS = {
   promotion: 'pricetag-outline',
 };
 
-const joined = (parts) => parts.filter(Boolean).join(' · ');
 const leftToRight = (text) => text && `\u2066${text}\u2069`;
 
 export const AuditTrail = ({ branchId }) => {
@@ -21,8 +21,8 @@ export const AuditTrail = ({ branchId }) => {
 
   const row = ({ action, orderId, staffName, approverName, createdAt, detail }) => ({
     icon: ICONS[action] ?? 'shield-checkmark-outline',
-    title: joined([t(`manage.audit.action.${action}`), leftToRight(detail.orderLabel), detail.name]),
-    detail: joined([formatDateTime(createdAt), detail.reason]),
+    title: joinParts([t(`manage.audit.action.${action}`), leftToRight(detail.orderLabel), detail.name]),
+    detail: joinParts([formatDateTime(createdAt), detail.reason]),
     badges: [
       staffName && { label: t('manage.audit.by', { name: staffName }) },
       approverName &&

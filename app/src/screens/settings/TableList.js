@@ -1,37 +1,41 @@
-import { tableSchema } from '@cloud-pos/core/records/branches';
+import { ordersByTable } from '@cloud-pos/core/orders/views';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IntegerField, TextField } from '../../components/form';
-import { FieldRow, RecordList } from '../../components/records';
+import { RecordList } from '../../components/records';
+import { useTill } from '../../stores/tillStore';
+import { TableForm } from '../tables/TableSheets';
 import { listWords } from './listWords';
 
-// The table map owns where a table stands, so this form must not write an older place back.
-const formSchema = tableSchema.omit({ x: true, y: true });
-
+/** For any branch, and without a till. The table map arranges its own branch's tables. */
 export const TableList = ({ branchId }) => {
   const { t } = useTranslation();
+  const [editing, setEditing] = useState(null);
+  const isInUse = useTill(
+    ({ orders }) => Boolean(editing?.table) && ordersByTable(Object.values(orders)).has(editing.table.id),
+  );
   return (
-    <RecordList
-      path="/tables"
-      params={{ branchId }}
-      icon="grid-outline"
-      words={listWords(t, 'tables')}
-      minCardWidth={200}
-      row={({ label, seats }) => ({ title: label, detail: t('settings.tables.seatCount', { count: seats }) })}
-      form={{
-        schema: formSchema,
-        blank: { branchId, label: '', seats: 4 },
-        fields: ({ control }) => (
-          <FieldRow>
-            <TextField
-              control={control}
-              name="label"
-              label={t('common.name')}
-              hint={t('settings.tables.labelHint')}
-            />
-            <IntegerField control={control} name="seats" label={t('settings.tables.seats')} />
-          </FieldRow>
-        ),
-      }}
-    />
+    <>
+      <RecordList
+        path="/tables"
+        params={{ branchId }}
+        icon="grid-outline"
+        words={listWords(t, 'tables')}
+        minCardWidth={200}
+        row={({ label, seats }) => ({
+          title: label,
+          detail: t('settings.tables.seatCount', { count: seats }),
+        })}
+        onAdd={() => setEditing({})}
+        onOpen={(table) => setEditing({ table })}
+      />
+      {editing && (
+        <TableForm
+          branchId={branchId}
+          table={editing.table}
+          isInUse={isInUse}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </>
   );
 };
