@@ -92,7 +92,8 @@ export async function buildServer({ config, clock = Date, logStream }) {
   const runtime = { config, clock, database, log: app.log };
   app.decorate('runtime', runtime);
   app.decorate('run', (work, accountId) => withRuntime(runtime, work, accountId));
-  app.decorate('jobs', await createJobRunner(runtime));
+  const jobs = (await importFromSubjects('jobs.js')).flatMap((subject) => subject.jobs);
+  app.decorate('jobs', createJobRunner(runtime, jobs));
   app.decorateRequest('caller', null);
   app.addHook('onClose', async () => {
     await app.jobs.stop();

@@ -1,6 +1,5 @@
 import { acrossAccounts, db } from '../db/index.js';
 import { now, withRuntime } from '../runtime.js';
-import { importFromSubjects } from '../subjects.js';
 
 const TICK_MS = 1000;
 const LEASE_MS = 60_000;
@@ -27,9 +26,8 @@ function claim({ name, everyMs }) {
   );
 }
 
-/** Runs every subject's `jobs`, each `{name, everyMs, run}`, in one process at a time. */
-export async function createJobRunner(runtime) {
-  const jobs = (await importFromSubjects('jobs.js')).flatMap((subject) => subject.jobs);
+/** Runs `jobs`, each `{name, everyMs, run}`, in one process at a time. */
+export function createJobRunner(runtime, jobs) {
   const running = new Map();
   const report = (name) => (error) => runtime.log.error({ err: error, job: name }, 'A job failed');
   let timer;

@@ -29,6 +29,8 @@ export const promotions = {
   write: { right: 'promotions.edit' },
   json: ['value', 'itemIds', 'branchIds'],
   booleans: ['active'],
+  menus: ({ brandId, branchIds }, stored = { branchIds }) =>
+    branchIds && stored.branchIds ? { id: [...branchIds, ...stored.branchIds] } : { brandId },
   reach(query, caller) {
     if (caller.branchIds === null) return query;
     const runsInOwnBranch = caller.branchIds.map((branchId) => holdsText('branchIds', `"${branchId}"`));

@@ -3,13 +3,13 @@ import { db } from '../db/index.js';
 
 /**
  * Outdates the cached menu of each branch that matches, and tells its terminals.
- * `match` is `{id}`, `{brandId}`, or `{}` for all. Call it in the transaction that makes the change.
+ * `match` is `{id}` (one or a list), `{brandId}`, or `{}` for all. Call it in the change's transaction.
  */
 export async function announceMenuChange(match) {
   const changed = await db()
     .updateTable('branches')
     .set((eb) => ({ menuVersion: eb('menuVersion', '+', 1) }))
-    .where((eb) => eb.and(match))
+    .where((eb) => eb.and(Object.entries(match).map(([column, ids]) => eb(column, 'in', [ids].flat()))))
     .returning(['id', 'menuVersion'])
     .execute();
   for (const { id, menuVersion } of changed) {
