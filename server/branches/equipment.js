@@ -6,12 +6,14 @@ import {
   stockItemSchema,
   tableSchema,
 } from '@cloud-pos/core/records/branches';
+import { levelOf } from '@cloud-pos/core/stockLevels';
 import { refuseField } from '@cloud-pos/core/refusal';
 import { db } from '../db/index.js';
 import { knownStation } from '../menu/stations.js';
 import { liveRows, reference, requireUnique } from '../records/references.js';
 import { sortKeyOf } from '../records/search.js';
 import { withinReach } from './reach.js';
+import { announceReorderLevel } from '../stock/movements.js';
 
 const TABLES_PER_ROW = 6;
 
@@ -117,6 +119,12 @@ export const stockItems = {
   searchTexts: ({ name, nameAr, erpCode }) => [name, nameAr, erpCode],
   // Other branches follow a stock link by its name, so a new name can change their menus too.
   menus: ({ branchId, name }, stored) => (stored && stored.name !== name ? {} : { id: branchId }),
-  prepare: (item) =>
-    requireUnique('stockItems', item, { branchId: item.branchId, sortKey: sortKeyOf(item.name) }, 'name'),
+  hidden: ['onHandThousandths'],
+  present: (item) => ({ ...item, ...levelOf(item) }),
+  async prepare(item) {
+    const { branchId } = item;
+    await requireUnique('stockItems', item, { branchId, sortKey: sortKeyOf(item.name) }, 'name');
+    await announceReorderLevel(item);
+    return item;
+  },
 };

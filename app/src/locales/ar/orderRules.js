@@ -1,6 +1,7 @@
 export default {
   errors: {
     amount_exceeds_due: 'لا يمكن تجاوز المبلغ المستحق إلا في الدفع النقدي.',
+    qty_required: 'اكتب كمية أكبر من صفر.',
     amount_required: 'اكتب مبلغًا أكبر من صفر.',
     command_unknown: 'الخادم لا يعرف هذا التغيير. حدّث التطبيق.',
     currency_not_taken: 'لا يوجد سعر صرف لهذه العملة في هذا الفرع.',

@@ -1,6 +1,7 @@
 export default {
   errors: {
     amount_exceeds_due: 'Only cash may be more than the amount due.',
+    qty_required: 'Type a quantity above zero.',
     amount_required: 'Type an amount above zero.',
     command_unknown: 'The server does not know this change. Update the app.',
     currency_not_taken: 'This branch has no rate for that currency.',
