@@ -37,15 +37,16 @@ async function fillRestaurant(stage) {
       status,
       lineIds: indexes.map((index) => waiter.order(orderId).lines[index].id),
     });
+  const toSend = [];
   const sent = async (minutesAgo, dishes, details) => {
     waiter.faults.clockErrorMs = -minutesAgo * MINUTE_MS;
     const orderId = await waiter.open(dishes, details);
-    await waiter.sync();
-    await waiter.send(orderId);
+    toSend.push(orderId);
     return orderId;
   };
   const { customer, address } = await createRegular(stage.demo);
 
+  await waiter.goOffline();
   const feast = await sent(
     48,
     [dish(2, 'Mixed grill'), dish(1, 'Hummus'), dish(2, 'Fries'), dish(3, 'Orange juice'), dish(1, 'Kunafa')],
@@ -68,6 +69,9 @@ async function fillRestaurant(stage) {
   const wrap = await sent(2, [dish(1, 'Falafel wrap'), dish(1, 'Lemon mint')], { type: 'takeaway' });
   await sent(1, [dish(4, 'Arabic coffee')], at('T5'));
   const dessert = await sent(0, [dish(1, 'Umm Ali')], at('T5'));
+
+  await waiter.sync();
+  for (const orderId of toSend) await waiter.send(orderId);
 
   await waiter.dispatch('order.handOver', feast, {});
   await waiter.dispatch('order.update', feast, { billRequested: true });

@@ -44,9 +44,10 @@ export async function ring(editor, choice) {
 
 export function pickItem(editor, item) {
   const { menu, soldOut } = useTill.getState();
-  if (soldOut[item.id] || modifierGroupsOf(menu, item).length > 0)
-    editor.openSheet('item', { itemId: item.id });
-  else ring(editor, { itemId: item.id }).catch(showError);
+  if (!soldOut[item.id] && modifierGroupsOf(menu, item).length === 0)
+    return ring(editor, { itemId: item.id }).catch(showError);
+  absorbDoubleTap();
+  editor.openSheet('item', { itemId: item.id });
 }
 
 export function ringBarcode(editor, barcode) {

@@ -11,13 +11,14 @@ import { useTill } from '../../stores/tillStore';
 import { grounds } from '../../styles/palette';
 import { colors, sizes, space } from '../../styles/tokens';
 import { Floor } from './Floor';
-import { placeTables } from './floorPlan';
+import { packTables, placeTables } from './floorPlan';
 import { TABLE_LOOKS } from './TableShape';
 import { SharedTableSheet, TableForm } from './TableSheets';
 import { TableTile } from './TableTile';
 
 const FloorArranger = lazyScreen(() => import('./FloorArranger'));
 const NO_ORDERS = [];
+const PHONE_COLUMNS = 3;
 
 const Legend = ({ tables, seated }) => {
   const { t } = useTranslation();
@@ -40,7 +41,10 @@ const Room = ({ menu: { tables, branch }, navigation }) => {
   const [wantsToArrange, setWantsToArrange] = useState(false);
   const [editing, setEditing] = useState(null);
   const [sharedId, setSharedId] = useState(null);
-  const placed = useMemo(() => placeTables(tables), [tables]);
+  const placed = useMemo(
+    () => (isPhone ? packTables(placeTables(tables), PHONE_COLUMNS) : placeTables(tables)),
+    [tables, isPhone],
+  );
   const seated = ordersByTable(Object.values(orders));
   const isArranging = wantsToArrange && canEdit && tables.length > 0;
 

@@ -20,14 +20,14 @@ export const CartBar = () => {
         label={customer || t('editor.customer.title')}
         tone={customer ? 'accent' : 'neutral'}
         onPress={() => editor.openSheet(customer ? 'loyalty' : 'customer')}
-        style={styles.pill}
+        style={[styles.pill, customer && styles.named]}
       />
       <Pill
         icon="pricetag-outline"
         label={promotion || t('editor.promotion.title')}
         tone={promotion ? 'accent' : 'neutral'}
         onPress={() => editor.openSheet('promotion')}
-        style={styles.pill}
+        style={[styles.pill, promotion && styles.named]}
       />
       <IconButton
         icon="ellipsis-horizontal"
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  pill: { flexShrink: 1, paddingHorizontal: space.md },
+  pill: { paddingHorizontal: space.md },
+  named: { flexShrink: 1 },
   more: { marginStart: 'auto' },
 });

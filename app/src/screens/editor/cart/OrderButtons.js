@@ -27,7 +27,7 @@ export const SendButton = ({ brief }) => {
       label={count > 0 ? `${action} (${count})` : action}
       disabled={count === 0}
       onPress={() => sendToKitchen(editor, { held: fires })}
-      style={brief && styles.share}
+      style={brief && styles.fitted}
     />
   );
 };
@@ -49,14 +49,14 @@ export const PayButtons = ({ brief }) => {
         label={t('editor.exactCash')}
         disabled={!hasLines || awaitsCard || isPaying}
         onPress={() => takeExactCash(editor)}
-        style={styles.share}
+        style={brief ? styles.fitted : styles.share}
       />
       <Button
         size="medium"
         label={t('editor.pay')}
         disabled={!hasLines}
         onPress={() => openPayment(editor)}
-        style={styles.share}
+        style={brief ? styles.fitted : styles.share}
       />
     </>
   );
@@ -64,4 +64,5 @@ export const PayButtons = ({ brief }) => {
 
 const styles = StyleSheet.create({
   share: { flex: 1, paddingHorizontal: space.sm },
+  fitted: { flexGrow: 1, flexShrink: 1, minWidth: 68, paddingHorizontal: space.sm },
 });

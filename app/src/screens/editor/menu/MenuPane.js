@@ -46,7 +46,8 @@ function useBrowsing(menu) {
   }, [menu, query, categoryId]);
   const changes = useMemo(
     () => ({
-      setQuery: (text) => setBrowsing((browsing) => ({ ...browsing, query: text })),
+      setQuery: (text) =>
+        setBrowsing((browsing) => (browsing.query === text ? browsing : { ...browsing, query: text })),
       setCategory: (id) => setBrowsing({ query: '', chosenId: id }),
     }),
     [],
@@ -66,6 +67,8 @@ export const MenuPane = ({ width }) => {
   const editor = useEditor();
   const menu = useTill((till) => till.menu);
   const { query, categories, categoryId, items, setQuery, setCategory } = useBrowsing(menu);
+
+  useEffect(() => setQuery(''), [editor, setQuery]);
 
   // A keyboard-style scanner types here while the box has the focus.
   const submit = ({ nativeEvent: { text } }) => {

@@ -4,12 +4,14 @@ import { grossOf } from '@cloud-pos/core/pricing';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount, Button, Notice, Sheet } from '../../../components';
 import { submitWith, useZodForm } from '../../../components/form';
+import { TapShield } from '../../../components/orders/TapShield';
 import { useSingleFlight } from '../../../components/orders/useSingleFlight';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useTill } from '../../../stores/tillStore';
+import { space } from '../../../styles/tokens';
 import { markSoldOut, ring } from '../editorActions';
 import { useEditor } from '../editorSession';
 import { ModifierFields, QuantityAndNote } from './LineFields';
@@ -48,12 +50,15 @@ export const ItemSheet = ({ itemId, onClose }) => {
 
   const footer = (
     <>
-      <Button
-        variant="text"
-        label={t(isSoldOut ? 'editor.soldOut.undo' : 'editor.soldOut.mark')}
-        onPress={toggleSoldOut}
-        style={styles.soldOut}
-      />
+      <View style={styles.soldOut}>
+        <Button
+          variant="text"
+          label={t(isSoldOut ? 'editor.soldOut.undo' : 'editor.soldOut.mark')}
+          onPress={toggleSoldOut}
+          style={styles.flush}
+        />
+        <TapShield />
+      </View>
       <Amount bold size="title" value={total} currency={currency} />
       <Button
         size="medium"
@@ -79,6 +84,7 @@ export const ItemSheet = ({ itemId, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  soldOut: { marginEnd: 'auto', paddingHorizontal: 0 },
-  add: { flexGrow: 1, maxWidth: 200, marginStart: 8 },
+  soldOut: { marginEnd: 'auto' },
+  flush: { paddingHorizontal: 0 },
+  add: { flexGrow: 1, maxWidth: 200, marginStart: space.sm },
 });

@@ -26,7 +26,8 @@ export const VoidSheet = ({ lineId, onClose }) => {
   const [{ order, id }] = useState({ order: editor.order(), id: newId() });
   const line = order.lines.find((candidate) => candidate.id === lineId);
   const name = line ? nameOf(line) : orderName(order, t);
-  const form = useZodForm(voidSchema, { qty: line?.qty ?? 1, reason: '', made: false });
+  const lineQty = line?.qty ?? 1;
+  const form = useZodForm(voidSchema(lineQty), { qty: lineQty, reason: '', made: false });
   const { control } = form;
   const typedReason = useWatch({ control, name: 'reason' });
 

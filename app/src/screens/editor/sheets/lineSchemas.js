@@ -11,4 +11,5 @@ export const lineSchema = z.discriminatedUnion(
   ),
 );
 
-export const voidSchema = z.object({ qty, reason, made: z.boolean() });
+export const voidSchema = (lineQty) =>
+  z.object({ qty: qty.max(lineQty, 'qty_exceeds_line'), reason, made: z.boolean() });
