@@ -23,8 +23,6 @@ export default {
   splitByItem: 'Split by item',
   stopSplitting: 'Stop splitting',
   howManyGuests: 'How many guests share the bill?',
-  guests_one: '{{count}} guest',
-  guests_other: '{{count}} guests',
   guestTurn: 'Guest {{guest}} of {{guests}}',
   leftInAll: 'Left on the bill',
   needsConnection: 'Card, wallet and platform payments need a connection. Cash still works.',

@@ -14,7 +14,6 @@ export const EvenSplitSheet = ({ order, onChoose, onClose }) => {
         {GUEST_COUNTS.map((count) => (
           <Card
             key={count}
-            label={t('payment.guests', { count })}
             onPress={() => onChoose(count)}
             style={styles.choice}
           >
