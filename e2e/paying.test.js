@@ -1,7 +1,15 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startStandInGateway } from '../stand-ins/gateway/gateway.js';
 import { openPayment, ringItem, startOrder } from './support/ordering.js';
-import { chooseMethod, figure, payByApi, placeOrder, startPaying, take, typeAmount } from './support/paying.js';
+import {
+  chooseMethod,
+  figure,
+  payByApi,
+  placeOrder,
+  startPaying,
+  take,
+  typeAmount,
+} from './support/paying.js';
 import { useStage } from './support/useStage.js';
 
 const stage = useStage({ env: { ALLOW_PRIVATE_HOSTS: 'true' } });
@@ -12,7 +20,11 @@ beforeEach(async () => {
 afterEach(() => gateway.close());
 
 const setGateway = (shop, timeoutSeconds) =>
-  shop.owner.put(`/branches/${shop.branch.id}/gateway`, { url: gateway.url, secret: gateway.secret, timeoutSeconds });
+  shop.owner.put(`/branches/${shop.branch.id}/gateway`, {
+    url: gateway.url,
+    secret: gateway.secret,
+    timeoutSeconds,
+  });
 const charged = () => gateway.charges().map(({ amount }) => amount);
 const paid = (till) => till.heading('payment.receipt.paid').waitFor();
 const shows = (till, testId, text) => expect.poll(() => figure(till, testId).textContent()).toBe(text);
@@ -30,7 +42,9 @@ async function atPayment({ branch, lines = ({ burger }) => [[burger, 5]], detail
 test('acceptance 6: 5.000 in cash for 4.750 gives 0.250 change, moves stock and earns 4 points', async () => {
   const { shop, order, till, stored } = await atPayment({
     lines: ({ burger, cola }) => [[burger, 2], [cola]],
-    details: async ({ owner }) => ({ customerId: (await owner.post('/customers', { name: 'Office on Block 4', phone: '+96550001234' })).id }),
+    details: async ({ owner }) => ({
+      customerId: (await owner.post('/customers', { name: 'Office on Block 4', phone: '+96550001234' })).id,
+    }),
   });
   await shows(till, 'amount-due', '4.750');
   await typeAmount(till, '5');
@@ -42,7 +56,9 @@ test('acceptance 6: 5.000 in cash for 4.750 gives 0.250 change, moves stock and 
 
   await expect.poll(stored).toMatchObject({ status: 'paid', payments: [{ amount: 5000, change: 250 }] });
   const { data: movements } = await shop.owner.get(`/stock-movements?branchId=${shop.branch.id}`);
-  expect(movements).toMatchObject([{ kind: 'sale', qty: '-2', orderId: order.id, stockItemId: shop.stock.patty.id }]);
+  expect(movements).toMatchObject([
+    { kind: 'sale', qty: '-2', orderId: order.id, stockItemId: shop.stock.patty.id },
+  ]);
   expect((await shop.cashier.get(`/customers/${order.customerId}`)).points).toBe(4);
 });
 
@@ -54,7 +70,11 @@ test('acceptance 7: a declined card for 6.000 leaves 10.000 due, and the bill ca
   await take(till, 'cardGateway', '6.000');
   await till.text('payment.failure.declined').waitFor();
   await shows(till, 'amount-due', '10.000');
-  expect(await stored()).toMatchObject({ status: 'open', due: 10_000, payments: [{ status: 'failed', amount: 6000 }] });
+  expect(await stored()).toMatchObject({
+    status: 'open',
+    due: 10_000,
+    payments: [{ status: 'failed', amount: 6000 }],
+  });
 
   await till.button('common.retry').click();
   await shows(till, 'amount-due', '4.000');
@@ -77,12 +97,17 @@ test('an exact cash sale takes two taps, and the counter is then ready for the n
   }
   await till.page.locator('iframe[title=print]').waitFor({ state: 'attached' });
   await till.field('editor.search').waitFor();
-  const totals = async () => (await shop.owner.get(`/orders?branchId=${shop.branch.id}&status=paid`)).data.map(({ total }) => total);
+  const totals = async () =>
+    (await shop.owner.get(`/orders?branchId=${shop.branch.id}&status=paid`)).data.map(({ total }) => total);
   await expect.poll(totals).toEqual([250, 750]);
 });
 
 test('in Arabic, 20 USD typed on a keyboard for 4.750 KWD gives 1.390 KWD', async () => {
-  const { till, stored } = await atPayment({ language: 'ar', size: '960x600', lines: ({ burger, cola }) => [[burger, 2], [cola]] });
+  const { till, stored } = await atPayment({
+    language: 'ar',
+    size: '960x600',
+    lines: ({ burger, cola }) => [[burger, 2], [cola]],
+  });
   await till.button('USD').click();
   await shows(till, 'amount-due', '15.48');
   await till.page.keyboard.type('20');
@@ -208,7 +233,9 @@ test('a till reloaded while the guest is still paying offers no second charge', 
   await till.page.reload();
   await startPaying(till, order);
   await till.text('payment.notice.waiting', { amount: '10.000' }).waitFor();
-  await expect(payByApi(shop.cashier, order, 'cardGateway')).rejects.toMatchObject({ code: 'payment_pending' });
+  await expect(payByApi(shop.cashier, order, 'cardGateway')).rejects.toMatchObject({
+    code: 'payment_pending',
+  });
   gateway.release();
   await paid(till);
   expect(charged()).toEqual([10_000]);

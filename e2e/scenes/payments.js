@@ -1,9 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { startTill } from '../../server/sync/testing/till.js';
-import { chooseMethod, figure, openCard, payByApi, placeOrder, startPaying, take, typeAmount } from '../support/paying.js';
+import {
+  chooseMethod,
+  figure,
+  openCard,
+  payByApi,
+  placeOrder,
+  startPaying,
+  take,
+  typeAmount,
+} from '../support/paying.js';
 
 const nextOutcome = ({ gatewayUrl }, outcome) =>
-  fetch(`${gatewayUrl}/next`, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify({ outcome }) });
+  fetch(`${gatewayUrl}/next`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ outcome }),
+  });
 
 /** A lunch at table T3. */
 async function lunch({ demo }) {
@@ -22,13 +35,19 @@ async function paidLunch(stage) {
 }
 
 const refundOne = ({ owner }, order) =>
-  owner.post(`/orders/${order.id}/refunds`, { id: randomUUID(), reason: 'Cold', lines: [{ lineId: order.lines[2].id, qty: 1 }] });
+  owner.post(`/orders/${order.id}/refunds`, {
+    id: randomUUID(),
+    reason: 'Cold',
+    lines: [{ lineId: order.lines[2].id, qty: 1 }],
+  });
 
 async function fillReviews(stage) {
   const { demo, server } = stage;
   const { terminal, token } = await stage.signInByApi(demo, 'cashier');
   const staff = (await server.client(token).get('/session')).staff;
-  const till = await startTill(server, { pairTerminal: async () => ({ ...terminal, signIn: async () => staff }) });
+  const till = await startTill(server, {
+    pairTerminal: async () => ({ ...terminal, signIn: async () => staff }),
+  });
   const item = till.state().menu.items.find(({ name }) => name === 'Shish tawook');
   await till.goOffline();
   await till.sell([item]);

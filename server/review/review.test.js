@@ -6,12 +6,17 @@ const { openBranch } = useBranches();
 const listOf = async (shop, state = 'open') =>
   (await shop.manager.get(`/reviews?branchId=${shop.branch.id}&state=${state}`)).data;
 const resolve = (shop, entries, action, note) =>
-  shop.manager.post('/reviews/resolve', { branchId: shop.branch.id, ids: entries.map(({ id }) => id), action, note });
+  shop.manager.post('/reviews/resolve', {
+    branchId: shop.branch.id,
+    ids: entries.map(({ id }) => id),
+    action,
+    note,
+  });
 
 /** Sells a burger offline on a terminal that is released before it reconnects. */
-async function sellOnReleasedTill({ shop, items, tills: [till] }) {
+async function sellOnReleasedTill({ shop, items, tills: [till] }, details) {
   await till.goOffline();
-  const orderId = await till.sell([items.burger]);
+  const orderId = await till.sell([items.burger], details);
   await shop.owner.delete(`/terminals/${till.terminal.id}`);
   till.faults.offline = false;
   till.engine.checkConnection();
@@ -30,7 +35,12 @@ test('a sale at an old price is listed live, and dismissed once, with a name and
 
   const entries = await listOf(shop);
   expect(entries).toMatchObject([
-    { reason: 'price_changed', detail: { charged: 750, price: 900 }, staffName: 'Cashier', order: { number: 1 } },
+    {
+      reason: 'price_changed',
+      detail: { charged: 750, price: 900 },
+      staffName: 'Cashier',
+      order: { number: 1 },
+    },
   ]);
   await expect(resolve(shop, entries, 'apply')).rejects.toMatchObject({ code: 'review_not_applicable' });
   expect(await resolve(shop, entries, 'dismiss', 'Fine')).toEqual({ resolved: 1 });
@@ -56,7 +66,9 @@ test('changes that still cannot be applied stay listed', async () => {
   const branch = await openBranch({});
   await sellOnReleasedTill(branch);
   const [, ...withoutOpening] = await listOf(branch.shop);
-  await expect(resolve(branch.shop, withoutOpening, 'apply')).rejects.toMatchObject({ code: 'order_not_found' });
+  await expect(resolve(branch.shop, withoutOpening, 'apply')).rejects.toMatchObject({
+    code: 'order_not_found',
+  });
   expect(await listOf(branch.shop)).toHaveLength(3);
 });
 
@@ -74,6 +86,24 @@ test('cash taken twice stays listed until the excess is given back', async () =>
 
 test('only a manager of the branch sees its list', async () => {
   const { shop } = await openBranch();
-  await expect(shop.cashier.get(`/reviews?branchId=${shop.branch.id}`)).rejects.toMatchObject({ status: 403 });
-  await expect(shop.manager.get(`/reviews?branchId=${shop.otherBranch.id}`)).rejects.toMatchObject({ status: 403 });
+  await expect(shop.cashier.get(`/reviews?branchId=${shop.branch.id}`)).rejects.toMatchObject({
+    status: 403,
+  });
+  await expect(shop.manager.get(`/reviews?branchId=${shop.otherBranch.id}`)).rejects.toMatchObject({
+    status: 403,
+  });
+});
+
+test("a deleted customer's details leave the list, and their sale can still be applied", async () => {
+  const branch = await openBranch({});
+  const { shop, rows, stored } = branch;
+  const { id, name, phone } = await shop.owner.post('/customers', {
+    name: 'Office on Block 4',
+    phone: '+96550001234',
+  });
+  const orderId = await sellOnReleasedTill(branch, { customer: { id, name, phone } });
+  await shop.owner.delete(`/customers/${id}`);
+  expect(JSON.stringify(await rows('reviews'))).not.toMatch(/Office on Block 4|96550001234/);
+  await resolve(shop, await listOf(shop), 'apply');
+  expect(await stored(orderId)).toMatchObject({ status: 'paid', customer: null });
 });

@@ -7,9 +7,10 @@ const ROWS_PER_STATEMENT = 200;
 export const openReviews = (branchId) =>
   db().selectFrom('reviews').where('branchId', '=', branchId).where('resolvedAt', 'is', null);
 
+/** An order counts once, however many of its changes are listed. */
 export async function countOpenReviews(branchId) {
   const { count } = await openReviews(branchId)
-    .select((eb) => eb.fn.countAll().as('count'))
+    .select((eb) => eb.fn.count(eb.fn.coalesce('orderId', 'id')).distinct().as('count'))
     .executeTakeFirst();
   return count;
 }

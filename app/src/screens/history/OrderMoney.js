@@ -105,6 +105,9 @@ export const OrderMoney = ({ order }) => {
   const { currency } = order;
   return (
     <>
+      {[...order.refunds].reverse().map((refund) => (
+        <Refund key={refund.id} order={order} refund={refund} />
+      ))}
       <Section title={t('history.payments')}>
         {order.payments.length === 0 && <Text color="secondary">{t('history.noPayments')}</Text>}
         {order.payments.map((payment) => (
@@ -123,9 +126,6 @@ export const OrderMoney = ({ order }) => {
         ))}
         <GiveBack order={order} />
       </Section>
-      {order.refunds.map((refund) => (
-        <Refund key={refund.id} order={order} refund={refund} />
-      ))}
     </>
   );
 };

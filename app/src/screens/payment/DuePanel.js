@@ -21,7 +21,7 @@ const Figure = ({ label, value, currency }) => (
 /** What is still to pay, what was paid and how, and the ways to share the rest. */
 export const DuePanel = ({ order, bill, exchange, turn, paying, onSplitEvenly, onSplitByItem }) => {
   const { t } = useTranslation();
-  const { isWide, isPhone } = useLayout();
+  const { isWide, isPhone, isShort } = useLayout();
   const { currency } = order;
   const due = fromBase(bill.due, exchange, currency);
   const isLong = formatAmount(due, exchange.currency).length > FITS_HERO_CHARACTERS;
@@ -31,7 +31,7 @@ export const DuePanel = ({ order, bill, exchange, turn, paying, onSplitEvenly, o
   const splitButton = { variant: 'outline', size: isWide ? 'medium' : 'small', style: styles.split };
 
   return (
-    <Card style={[styles.panel, isWide && styles.beside, isPhone && styles.tight]}>
+    <Card style={[styles.panel, isWide && styles.beside, isShort && styles.compact, isPhone && styles.tight]}>
       <View>
         <Text color="secondary">{turn ? t('payment.guestTurn', turn) : t('payment.amountDue')}</Text>
         <Row gap="md" wrap style={styles.baseline}>
@@ -56,7 +56,7 @@ export const DuePanel = ({ order, bill, exchange, turn, paying, onSplitEvenly, o
       </View>
       <PaymentNotice order={order} paying={paying} />
       {(isWide || order.payments.length > 0 || turn) && (
-        <Ledger style={styles.ledger} tabIndex={isWide ? 0 : undefined}>
+        <Ledger style={[styles.ledger, isWide && styles.filling]} tabIndex={isWide ? 0 : undefined}>
           <Column gap="sm">
             <Figure label={t('common.total')} value={order.total} currency={currency} />
             {order.payments.map((payment) => (
@@ -88,8 +88,10 @@ export const DuePanel = ({ order, bill, exchange, turn, paying, onSplitEvenly, o
 const styles = StyleSheet.create({
   panel: { gap: space.md, padding: space.xl },
   beside: { width: '34%', minWidth: 330 },
+  compact: { padding: space.lg },
   tight: { gap: space.sm, padding: space.md },
   baseline: { alignItems: 'baseline', rowGap: 0 },
   ledger: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
+  filling: { flexBasis: 0, minHeight: 72 },
   split: { flex: 1, paddingHorizontal: space.sm },
 });

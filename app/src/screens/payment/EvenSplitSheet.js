@@ -12,11 +12,7 @@ export const EvenSplitSheet = ({ order, onChoose, onClose }) => {
     <Sheet title={t('payment.splitEvenly')} subtitle={t('payment.howManyGuests')} onClose={onClose}>
       <Row wrap>
         {GUEST_COUNTS.map((count) => (
-          <Card
-            key={count}
-            onPress={() => onChoose(count)}
-            style={styles.choice}
-          >
+          <Card key={count} onPress={() => onChoose(count)} style={styles.choice}>
             <Text bold size="heading">
               {count}
             </Text>

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   method: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 48,
+    minWidth: 52,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radius.md,
   },
-  inline: { flexDirection: 'row', flexBasis: 0, gap: 6, minHeight: 64 },
+  inline: { flexDirection: 'row', gap: space.sm, minHeight: 64 },
   selected: {
     borderColor: colors.successStrong,
     backgroundColor: colors.successTint,

@@ -43,12 +43,15 @@ function nextStep(order, rest) {
 
 const Outcome = ({ order, change, isElsewhere }) => {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const { currency } = order;
   return (
     <Column gap="sm" style={styles.outcome}>
-      <View style={styles.tick}>
-        <Icon name="checkmark" size={40} color="successStrong" />
-      </View>
+      {!(isShort && change > 0) && (
+        <View style={styles.tick}>
+          <Icon name="checkmark" size={40} color="successStrong" />
+        </View>
+      )}
       <Text role="heading" bold size="heading" align="center">
         {isElsewhere ? t('payment.receipt.paidElsewhere') : t('payment.receipt.paid')}
       </Text>
@@ -94,7 +97,7 @@ const Outcome = ({ order, change, isElsewhere }) => {
 
 const ReceiptStep = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isPhone } = useLayout();
   const terminalId = useSession((session) => session.terminal?.id);
   const live = useTill((till) => till.orders[route.params.orderId]);
   // The till forgets a finished order after a while, perhaps with this screen still open.
@@ -123,7 +126,7 @@ const ReceiptStep = ({ navigation, route }) => {
       <Text size="caption" color="secondary" align="center">
         {t(`payment.receipt.next.${next.hint}`)}
       </Text>
-      <Row gap="md">
+      <View style={[styles.choices, !isPhone && styles.sideBySide]}>
         <Button
           size="large"
           variant="outline"
@@ -131,10 +134,15 @@ const ReceiptStep = ({ navigation, route }) => {
           label={t('payment.receipt.print')}
           loading={isPrinting}
           onPress={print}
-          style={styles.choice}
+          style={!isPhone && styles.choice}
         />
-        <Button size="large" label={t('payment.receipt.skip')} onPress={goOn} style={styles.choice} />
-      </Row>
+        <Button
+          size="large"
+          label={t('payment.receipt.skip')}
+          onPress={goOn}
+          style={!isPhone && styles.choice}
+        />
+      </View>
     </Card>
   );
   const header = (
@@ -175,5 +183,6 @@ const styles = StyleSheet.create({
   giant: { fontSize: 72, lineHeight: 88 },
   baseline: { alignItems: 'baseline', justifyContent: 'center', rowGap: 0 },
   notice: { alignSelf: 'stretch' },
+  choices: { gap: space.md },
   choice: { flex: 1 },
 });

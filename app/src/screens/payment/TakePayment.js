@@ -18,7 +18,7 @@ import { usePaying } from './usePaying';
 
 const PayingOrder = ({ order, navigation }) => {
   const { t } = useTranslation();
-  const { isWide, isPhone } = useLayout();
+  const { isWide, isPhone, isShort } = useLayout();
   const menu = useTill((till) => till.menu);
   const [currency, setCurrency] = useState(order.currency);
   const [split, setSplit] = useState(null);
@@ -44,34 +44,29 @@ const PayingOrder = ({ order, navigation }) => {
       {!isPhone && currencySwitch}
     </Header>
   );
-  const panels = (
-    <>
-      <DuePanel
-        order={order}
-        bill={bill}
-        exchange={exchange}
-        turn={share && { guest: share.guest, guests: split.guests }}
-        paying={paying}
-        onSplitEvenly={() => (split ? setSplit(null) : setSheet('even'))}
-        onSplitByItem={() => setSheet('items')}
-      />
-      {isPhone && currencySwitch}
-      <TenderPanel order={order} bill={bill} exchange={exchange} paying={paying} />
-    </>
-  );
 
   return (
-    <Screen header={header} style={isWide && [styles.page, styles.sideBySide]}>
-      {isWide ? (
-        panels
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.page, isPhone && styles.tight]}
-        >
-          {panels}
-        </ScrollView>
-      )}
+    <Screen header={header}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.page,
+          isWide && styles.sideBySide,
+          (isPhone || isShort) && styles.tight,
+        ]}
+      >
+        <DuePanel
+          order={order}
+          bill={bill}
+          exchange={exchange}
+          turn={share && { guest: share.guest, guests: split.guests }}
+          paying={paying}
+          onSplitEvenly={() => (split ? setSplit(null) : setSheet('even'))}
+          onSplitByItem={() => setSheet('items')}
+        />
+        {isPhone && currencySwitch}
+        <TenderPanel order={order} bill={bill} exchange={exchange} paying={paying} />
+      </ScrollView>
       <TapShield />
       {sheet === 'even' && (
         <EvenSplitSheet

@@ -48,9 +48,9 @@ const QuickKey = ({ label, onPress }) => (
 
 const Readout = ({ order, isCash, typed, quote }) => {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const { tender, change, left } = quote;
-  const size = isPhone ? 'display' : 'figure';
+  const size = isPhone || isShort ? 'display' : 'figure';
   const showsChange = isCash && left === 0;
   const baseCode = tender.currency === order.currency ? '' : ` · ${order.currency}`;
   return (
@@ -181,7 +181,7 @@ export const TenderPanel = ({ order, bill, exchange, paying }) => {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, flexShrink: 1, gap: space.md, padding: space.xl },
-  compact: { gap: space.sm, padding: space.lg },
+  compact: { gap: space.sm, padding: space.md },
   tight: { padding: space.sm },
   readout: { paddingHorizontal: space.xs },
   received: { flexShrink: 1, alignItems: 'flex-start' },

@@ -9,12 +9,14 @@ import { TextField } from '../../components/form';
 import { useSingleFlight } from '../../components/orders/useSingleFlight';
 import { changeRecord, FormSheet, useRecordPages } from '../../components/records';
 import { CardGrid } from '../../components/records/CardGrid';
+import { onTillEvent } from '../../services/till';
 import { errorText, showError } from '../../services/toasts';
 import { useTill } from '../../stores/tillStore';
 import { space } from '../../styles/tokens';
 import { ReviewCard } from './ReviewCard';
 import { groupEntries, NOTE_REASONS } from './reviewText';
 
+const REFRESHING_EVENTS = ['review.updated', 'snapshot'];
 const MAX_IDS_PER_REQUEST = 500;
 const dismissalSchema = z.object({ note: optionalText(200) });
 
@@ -37,13 +39,12 @@ const DismissSheet = ({ onSave, onClose }) => {
 
 const BranchReviews = ({ branch, navigation }) => {
   const { t } = useTranslation();
-  const openCount = useTill((till) => till.reviewCount);
   const [state, setState] = useState('open');
   const [dismissing, setDismissing] = useState(null);
   const query = useRecordPages('/reviews', { branchId: branch.id, state });
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  useEffect(() => void refetch(), [refetch, openCount]);
+  useEffect(() => onTillEvent(({ type }) => REFRESHING_EVENTS.includes(type) && refetch()), [refetch]);
 
   const resolve = (entries, action, note) => {
     const ids = entries.slice(0, MAX_IDS_PER_REQUEST).map(({ id }) => id);
