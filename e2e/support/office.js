@@ -1,3 +1,5 @@
+import { isStringKey } from './strings.js';
+
 /** A card in a list, by a part of its text. */
 export const recordCard = (device, text) =>
   device.page.getByRole('button').filter({ hasText: text, visible: true });
@@ -9,11 +11,11 @@ export async function openManage(device, tab, section) {
 }
 
 /** The control of a select field, whose name is its label and then its value. */
-export const selectBox = (device, labelKey) =>
+export const selectBox = (device, label) =>
   device.page
     .getByRole('dialog')
     .last()
-    .getByRole('button', { name: device.t(labelKey) });
+    .getByRole('button', { name: isStringKey(label) ? device.t(label) : label });
 
 export async function choose(device, labelKey, option) {
   await selectBox(device, labelKey).first().click();
