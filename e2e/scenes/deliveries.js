@@ -1,14 +1,12 @@
-import { startTill } from '../../server/sync/testing/till.js';
 import { recordCard } from '../support/office.js';
-import { signInByApi } from '../support/shop.js';
+import { startWaiter } from '../support/waiter.js';
 
 const MINUTE_MS = 60_000;
 const filledStages = new WeakSet();
 
-async function addDeliveries({ server, demo }) {
-  const { terminal, session } = await signInByApi(server, demo, 'dispatcher');
-  const pairTerminal = () => ({ ...terminal, signIn: () => session.staff });
-  const till = await startTill(server, { pairTerminal });
+async function addDeliveries(stage) {
+  const { demo } = stage;
+  const till = await startWaiter(stage);
   const { items, drivers } = till.state().menu;
   const fries = items.find(({ name }) => name === 'Fries');
   const steps = [
