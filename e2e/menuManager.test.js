@@ -89,6 +89,7 @@ test('an owner adds a category, a modifier group and an item, which the till the
 
 test('editing keeps what the form does not show, and deleting asks first and explains a refusal', async () => {
   const shop = await stage.createShop({ plan: 'starter' });
+  await shop.owner.delete(`/terminals/${shop.terminal.id}`);
   const till = await stage.openTill(shop, { role: 'admin' });
   await openManage(till, 'menu', 'items');
   await recordCard(till, 'Burger').click();

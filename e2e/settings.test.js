@@ -15,7 +15,7 @@ async function openBackOffice(shop) {
 
 async function add(device, section, addLabel, fields) {
   await device.button(`manage.section.${section}`).click();
-  await device.button(addLabel).first().click();
+  await device.button(addLabel).click();
   await fillIn(device, fields);
 }
 
@@ -148,7 +148,9 @@ test.each([
   ['manager', 'professional', 'menu inventory cash branch settings audit'],
   ['cashier', 'professional', 'cash settings'],
 ])('Manage shows the %s on the %s plan only their own tabs', async (role, plan, tabs) => {
-  const till = await stage.openTill(await stage.createShop({ plan }), { role });
+  const shop = await stage.createShop({ plan });
+  await shop.owner.delete(`/terminals/${shop.terminal.id}`);
+  const till = await stage.openTill(shop, { role });
   await openManage(till, 'settings');
   const tabBar = till.page.getByRole('tablist').filter({ has: till.tab('manage.tab.settings') });
   expect(await tabBar.getByRole('tab').allTextContents()).toEqual(

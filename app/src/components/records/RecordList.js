@@ -80,7 +80,7 @@ export const RecordList = ({
             {words.search && <SearchBox value={typed} onChangeText={setTyped} placeholder={words.search} />}
           </View>
           {toolbar}
-          {add && !isUnused && <Button {...add} />}
+          {add && !isUnused && !query.isPending && <Button {...add} />}
         </Row>
       )}
       {query.isError && query.data && (

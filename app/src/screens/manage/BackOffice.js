@@ -19,6 +19,9 @@ function tabsFor(session) {
     .filter(({ sections }) => sections.length > 0);
 }
 
+// The first by name would change under the owner's hands when they add a branch.
+const oldestOf = (branches) => [...branches].sort((a, b) => a.createdAt - b.createdAt)[0];
+
 const SectionChooser = ({ sections, value, onChange }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
@@ -65,7 +68,7 @@ const BackOffice = () => {
   // Offline, the till still knows its own branch, which is all that the cash drawer needs.
   const branches = branchesQuery.data ?? (tillBranch ? [tillBranch] : []);
   const find = (id) => branches.find((each) => each.id === id);
-  const branch = find(branchId) ?? find(session.terminal?.branchId) ?? branches[0];
+  const branch = find(branchId) ?? find(session.terminal?.branchId) ?? oldestOf(branches);
 
   const tab = tabs.find(({ name }) => name === place.tab) ?? tabs[0];
   if (!tab) return null;
