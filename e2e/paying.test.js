@@ -55,10 +55,8 @@ test('acceptance 6: 5.000 in cash for 4.750 gives 0.250 change, moves stock and 
   await till.text('payment.receipt.points', { count: 4 }).waitFor();
 
   await expect.poll(stored).toMatchObject({ status: 'paid', payments: [{ amount: 5000, change: 250 }] });
-  const { data: movements } = await shop.owner.get(`/stock-movements?branchId=${shop.branch.id}`);
-  expect(movements).toMatchObject([
-    { kind: 'sale', qty: '-2', orderId: order.id, stockItemId: shop.stock.patty.id },
-  ]);
+  const { data: movements } = await shop.owner.get(`/stock-items/${shop.stock.patty.id}/movements`);
+  expect(movements).toMatchObject([{ kind: 'sale', qty: '-2', orderId: order.id }]);
   expect((await shop.cashier.get(`/customers/${order.customerId}`)).points).toBe(4);
 });
 

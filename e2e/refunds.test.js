@@ -46,7 +46,7 @@ test('a cashier finds an order in the history and refunds one line, then the res
   await till.text('orders.badge.refunded').waitFor();
   await till.button('history.refund.open').waitFor({ state: 'hidden' });
   expect([(await shop.owner.get(`/orders/${order.id}`)).refunded, await points()]).toEqual([4750, 0]);
-  const { data: movements } = await shop.owner.get(`/stock-movements?branchId=${shop.branch.id}`);
+  const { data: movements } = await shop.owner.get(`/stock-items/${shop.stock.patty.id}/movements`);
   expect(movements.map(({ qty }) => qty).sort()).toEqual(['-2', '1', '1']);
 });
 
