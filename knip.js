@@ -25,7 +25,7 @@ export default {
     core: SUBPATH_PACKAGE,
     sync: SUBPATH_PACKAGE,
     printing: SUBPATH_PACKAGE,
-    // expo-system-ui would only matter for a dark or automatic interface style.
+    // knip expects it beside userInterfaceStyle, which only iOS takes from that setting here.
     app: { ignoreDependencies: ['expo-system-ui'] },
   },
 };
