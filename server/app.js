@@ -51,6 +51,12 @@ const validatorCompiler =
     return error ? { error: invalidInput(error) } : { value: data };
   };
 
+// Given up front, these spare Fastify from loading its own. A response schema documents and does not filter.
+const SCHEMA_COMPILERS = {
+  buildValidator: () => validatorCompiler,
+  buildSerializer: () => () => JSON.stringify,
+};
+
 // A database error's other properties can quote the row that failed.
 const serializeError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
@@ -86,6 +92,7 @@ export async function buildServer({ config, clock = Date, logStream }) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: (_address, hop) => hop < config.trustedProxies,
+    schemaController: { compilersFactory: SCHEMA_COMPILERS },
     frameworkErrors: errorHandler({}),
   });
   const [database, subjects] = await Promise.all([openDatabase(config), importFromSubjects('routes.js')]);
@@ -102,9 +109,6 @@ export async function buildServer({ config, clock = Date, logStream }) {
 
   try {
     await app.run(migrate);
-    app.setValidatorCompiler(validatorCompiler);
-    // Response schemas document a route; they do not filter its answer.
-    app.setSerializerCompiler(() => JSON.stringify);
     app.setErrorHandler(errorHandler(Object.assign({}, ...subjects.map(({ statuses }) => statuses))));
     await app.register(helmet, SECURITY_HEADERS);
     // Any origin may call: requests carry a bearer token, and no cookie is ever set.

@@ -19,6 +19,7 @@ export const EVERY_ACCOUNT = Symbol('every account');
 const ACCOUNT_COLUMN = ColumnNode.create('account_id');
 const EQUALS = OperatorNode.create('=');
 const SCOPED_KINDS = new Set(['SelectQueryNode', 'InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode']);
+const commonTableName = ({ name }) => name.table.table.identifier.name;
 const isAccountColumn = ({ column }) => toSqlName(column.name) === 'account_id';
 
 /**
@@ -61,6 +62,12 @@ export const scopedCompiler = (DialectCompiler) =>
       super.visitDeleteQuery(this.#filtered(node, [...node.from.froms, ...(node.using?.tables ?? [])]));
     }
 
+    // Only after its own body, in which the same name would still mean the real table.
+    visitCommonTableExpression(node) {
+      super.visitCommonTableExpression(node);
+      this.#commonTables.push(commonTableName(node));
+    }
+
     visitJoin(node) {
       if (!this.#accountId) return super.visitJoin(node);
       if (node.joinType !== 'InnerJoin' && node.joinType !== 'LeftJoin') {
@@ -94,21 +101,20 @@ export const scopedCompiler = (DialectCompiler) =>
     }
 
     #filtered(node, sources) {
-      for (const { name } of node.with?.expressions ?? []) {
-        this.#commonTables.push(name.table.table.identifier.name);
-      }
       if (!this.#accountId || !sources) return node;
-      const condition = this.#condition(sources, node.where?.where);
+      const ownTables = node.with?.expressions.map(commonTableName);
+      const condition = this.#condition(sources, node.where?.where, ownTables);
       return condition ? { ...node, where: WhereNode.create(condition) } : node;
     }
 
-    #condition(sources, ownCondition) {
+    #condition(sources, ownCondition, ownTables = []) {
       let condition = ownCondition && ParensNode.create(ownCondition);
       for (const source of sources) {
         const table = source.kind === 'AliasNode' ? source.node : source;
         if (table.kind === 'SelectQueryNode') continue;
         if (table.kind !== 'TableNode') throw new Error('A raw table cannot be scoped to an account.');
-        if (this.#commonTables.includes(table.table.identifier.name)) continue;
+        const { name } = table.table.identifier;
+        if (ownTables.includes(name) || this.#commonTables.includes(name)) continue;
         const named = source === table ? table : TableNode.create(source.alias.name);
         const inAccount = BinaryOperationNode.create(
           ReferenceNode.create(ACCOUNT_COLUMN, named),

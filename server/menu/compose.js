@@ -14,12 +14,28 @@ const BRANCH_FIELDS = [
     'taxNumber',
     'phoneCountry',
   ],
-  ...['serviceChargePercent', 'deliveryFee', 'cashStep', 'discountLimitPercent', 'hasGateway', 'stations'],
+  'serviceChargePercent',
+  'deliveryFee',
+  'cashStep',
+  'discountLimitPercent',
+  'hasGateway',
+  'stations',
 ];
 const PROMOTION_FIELDS = [...NAMED, 'kind', 'value', 'buyQty', 'getQty', 'startsAt', 'endsAt', 'itemIds'];
 const PRINTER_FIELDS = [
-  ...['id', 'name', 'ip', 'port', 'role', 'station', 'widthDots', 'language', 'protocol'],
-  ...['labelWidthMm', 'labelHeightMm', 'drawer', 'buzzer'],
+  'id',
+  'name',
+  'ip',
+  'port',
+  'role',
+  'station',
+  'widthDots',
+  'language',
+  'protocol',
+  'labelWidthMm',
+  'labelHeightMm',
+  'drawer',
+  'buzzer',
 ];
 
 const settingsIn = (branch, record) =>

@@ -59,7 +59,11 @@ async function addSample(caller, branch, { taxRateId, stockItems = [] }) {
     const category = await add(categories, section);
     for (const { price, stock, choices = [], ...dish } of dishes) {
       await add(items, {
-        ...{ categoryId: category.id, station, taxRateId, ...dish, ...stockLink(stock) },
+        categoryId: category.id,
+        station,
+        taxRateId,
+        ...dish,
+        ...stockLink(stock),
         price: priceIn(currency, price),
         modifierGroupIds: choices.map((choice) => idOf(modifierGroups, CHOICES[choice].name)),
       });

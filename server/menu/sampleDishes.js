@@ -10,11 +10,17 @@ const option = (name, nameAr, price = 0, stock = undefined) => ({ name, nameAr, 
 
 export const CHOICES = {
   size: {
-    ...{ name: 'Size', nameAr: 'الحجم', min: 1, max: 1 },
+    name: 'Size',
+    nameAr: 'الحجم',
+    min: 1,
+    max: 1,
     options: [option('Regular', 'عادي'), option('Large', 'كبير', 250)],
   },
   extras: {
-    ...{ name: 'Extras', nameAr: 'إضافات', min: 0, max: 3 },
+    name: 'Extras',
+    nameAr: 'إضافات',
+    min: 0,
+    max: 3,
     options: [
       option('Cheese', 'جبن', 150, ['Cheese', '0.02']),
       option('Extra garlic', 'ثوم إضافي', 100),
@@ -23,11 +29,17 @@ export const CHOICES = {
     ],
   },
   cooking: {
-    ...{ name: 'Cooking', nameAr: 'درجة الاستواء', min: 0, max: 1 },
+    name: 'Cooking',
+    nameAr: 'درجة الاستواء',
+    min: 0,
+    max: 1,
     options: [option('Medium', 'متوسط'), option('Well done', 'مستوٍ تمامًا')],
   },
   sugar: {
-    ...{ name: 'Sugar', nameAr: 'السكر', min: 0, max: 1 },
+    name: 'Sugar',
+    nameAr: 'السكر',
+    min: 0,
+    max: 1,
     options: [option('Less sugar', 'سكر قليل'), option('No sugar', 'بدون سكر')],
   },
 };
@@ -36,7 +48,10 @@ const dish = (name, nameAr, price, rest) => ({ name, nameAr, price, ...rest });
 
 export const SECTIONS = [
   {
-    ...{ name: 'Sandwiches', nameAr: 'ساندويتشات', icon: 'fast-food', station: 'Grill' },
+    name: 'Sandwiches',
+    nameAr: 'ساندويتشات',
+    icon: 'fast-food',
+    station: 'Grill',
     dishes: [
       dish('Chicken burger', 'برجر دجاج', 2000, { choices: ['size', 'extras'], stock: ['Burger buns', '1'] }),
       dish('Beef burger', 'برجر لحم', 2500, { choices: ['size', 'extras'], stock: ['Burger buns', '1'] }),
@@ -46,7 +61,10 @@ export const SECTIONS = [
     ],
   },
   {
-    ...{ name: 'Mains', nameAr: 'أطباق رئيسية', icon: 'flame', station: 'Grill' },
+    name: 'Mains',
+    nameAr: 'أطباق رئيسية',
+    icon: 'flame',
+    station: 'Grill',
     dishes: [
       dish('Chicken machboos', 'مجبوس دجاج', 3250, { stock: ['Chicken', '0.35'] }),
       dish('Lamb machboos', 'مجبوس لحم', 4500, { stock: ['Lamb shanks', '1'] }),
@@ -56,7 +74,10 @@ export const SECTIONS = [
     ],
   },
   {
-    ...{ name: 'Starters', nameAr: 'مقبلات', icon: 'leaf', station: 'Cold' },
+    name: 'Starters',
+    nameAr: 'مقبلات',
+    icon: 'leaf',
+    station: 'Cold',
     dishes: [
       dish('Fattoush', 'فتوش', 1500),
       dish('Tabbouleh', 'تبولة', 1500),
@@ -66,7 +87,10 @@ export const SECTIONS = [
     ],
   },
   {
-    ...{ name: 'Drinks', nameAr: 'مشروبات', icon: 'cafe', station: 'Drinks' },
+    name: 'Drinks',
+    nameAr: 'مشروبات',
+    icon: 'cafe',
+    station: 'Drinks',
     dishes: [
       dish('Karak tea', 'شاي كرك', 350),
       dish('Arabic coffee', 'قهوة عربية', 900),
@@ -76,7 +100,10 @@ export const SECTIONS = [
     ],
   },
   {
-    ...{ name: 'Desserts', nameAr: 'حلويات', icon: 'ice-cream', station: 'Cold' },
+    name: 'Desserts',
+    nameAr: 'حلويات',
+    icon: 'ice-cream',
+    station: 'Cold',
     dishes: [
       dish('Kunafa', 'كنافة', 1750, { stock: ['Cheese', '0.06'] }),
       dish('Luqaimat', 'لقيمات', 1250),

@@ -134,7 +134,8 @@ test.each([
       role: 'receipt',
       pin: '9876',
     },
-    ...{ kind: 'percent', value: '10' },
+    kind: 'percent',
+    value: '10',
   };
   await expect(owner.post(path, { ...valid, ...fault })).rejects.toMatchObject(faultIn(field, code));
 });

@@ -14,7 +14,7 @@ export const reference = (path, table, ids, match = {}) => ({
 const keyOf = ({ table, match }, id) => JSON.stringify([table, match, id]);
 
 /** Checks the references that a change adds. One that was already stored may since have been archived. */
-export async function checkReferences(references, storedReferences) {
+export async function checkReferences(references, storedReferences = []) {
   const known = new Set(storedReferences.flatMap((each) => each.ids.map((id) => keyOf(each, id))));
   for (const each of references) {
     const ids = each.ids.filter((id) => !known.has(keyOf(each, id)));

@@ -5,6 +5,7 @@ import { lockAccount, setPlan } from '../accounts/accounts.js';
 import { issueToken, revokeTokens } from '../auth/tokens.js';
 import { db, transaction } from '../db/index.js';
 import { refuseWith } from '../http/errors.js';
+import { checkReferences, reference } from '../records/references.js';
 import { now } from '../runtime.js';
 
 const RELEASE_AFTER_UNSEEN_MS = 30 * 86_400_000;
@@ -69,6 +70,7 @@ async function requireFreeSeat(plan) {
 export const pairTerminal = ({ branchId, name, deviceId, releaseTerminalId }) =>
   transaction(async () => {
     const { plan } = await lockAccount();
+    await checkReferences([reference('branchId', 'branches', branchId)]);
     if (releaseTerminalId) await releaseTerminal(releaseTerminalId);
     // A device that pairs again gives up its earlier seat.
     await releaseTerminals((eb) => eb.or([eb('deviceId', '=', deviceId), isLongUnseen(eb)]));

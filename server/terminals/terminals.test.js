@@ -45,6 +45,12 @@ test('a device that pairs again is a new terminal in its old seat', async () => 
   expect((await shop.owner.get('/terminals')).data).toMatchObject([{ id: terminalId, name: 'Counter' }]);
 });
 
+test('an archived branch takes no terminal', async () => {
+  const shop = await createRestaurant(server);
+  await shop.owner.delete(`/branches/${shop.otherBranch.id}`);
+  await expect(shop.pairTerminal(shop.otherBranch.id)).rejects.toMatchObject({ code: 'reference_unknown' });
+});
+
 test('letters go on past Z', async () => {
   const shop = await createRestaurant(server);
   const letters = [];

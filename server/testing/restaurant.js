@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { PINS, sampleStaff } from '../demo/staff.js';
 
 export const PASSWORD = 'correct horse battery';
-export const PINS = { admin: '1111', manager: '2222', cashier: '3333', kitchen: '4444', dispatcher: '5555' };
-const STAFF_NAMES = { manager: 'Manager', cashier: 'Cashier', kitchen: 'Kitchen', dispatcher: 'Dispatcher' };
 
 /** An account with nothing in it. `server` needs only `client(token)` and `setPlan(accountId, plan)`. */
 export async function createAccount(server, { plan = 'enterprise' } = {}) {
@@ -36,14 +35,20 @@ async function createMenu(owner, { brand, branch }) {
     cheese: await inBranch('/stock-items', { name: 'Cheese', unit: 'kg', reorderLevel: '1' }),
   };
   const size = await inBrand('/modifier-groups', {
-    ...{ name: 'Size', nameAr: 'الحجم', min: 1, max: 1 },
+    name: 'Size',
+    nameAr: 'الحجم',
+    min: 1,
+    max: 1,
     modifiers: [
       { name: 'Regular', nameAr: 'عادي', priceDelta: 0 },
       { name: 'Large', nameAr: 'كبير', priceDelta: 250 },
     ],
   });
   const extras = await inBrand('/modifier-groups', {
-    ...{ name: 'Extras', nameAr: 'إضافات', min: 0, max: 1 },
+    name: 'Extras',
+    nameAr: 'إضافات',
+    min: 0,
+    max: 1,
     modifiers: [
       {
         name: 'Cheese',
@@ -70,7 +75,11 @@ async function createMenu(owner, { brand, branch }) {
   const tables = {};
   for (const label of ['T1', 'T2', 'T3']) tables[label] = await inBranch('/tables', { label });
   return {
-    ...{ taxRate, category, stock, items, tables },
+    taxRate,
+    category,
+    stock,
+    items,
+    tables,
     modifierGroups: { size, extras },
     modifiers: { regular: size.modifiers[0], large: size.modifiers[1], cheese: extras.modifiers[0] },
     promotion: await inBrand('/promotions', { name: '10% off', kind: 'percent', value: '10' }),
@@ -92,16 +101,20 @@ export async function createRestaurant(server, { plan = 'enterprise', branch: br
   const menu = await createMenu(owner, { brand, branch });
 
   await owner.put('/account/pin', { pin: PINS.admin });
-  for (const [role, name] of Object.entries(STAFF_NAMES)) {
-    await owner.post('/staff', { name, role, pin: PINS[role], branchIds: [branch.id] });
-  }
+  for (const member of sampleStaff([branch.id])) await owner.post('/staff', member);
   const terminal = await pair(server, owner, branch.id);
   const signedIn = {};
   for (const role of Object.keys(PINS)) signedIn[role] = await terminal.signIn(role);
   if (plan !== 'enterprise') await server.setPlan(account.accountId, plan);
 
   return {
-    ...{ ...account, ...menu, ...signedIn, brand, branch, otherBranch, terminal },
+    ...account,
+    ...menu,
+    ...signedIn,
+    brand,
+    branch,
+    otherBranch,
+    terminal,
     pins: PINS,
     pairTerminal: (branchId = branch.id, name = undefined) => pair(server, owner, branchId, name),
   };

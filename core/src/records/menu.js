@@ -7,8 +7,18 @@ const { id, name } = field;
 
 /** Ionicons names; the app draws their outline. */
 export const CATEGORY_ICONS = [
-  ...['restaurant', 'fast-food', 'flame', 'leaf', 'cafe', 'ice-cream'],
-  ...['pizza', 'fish', 'nutrition', 'egg', 'basket', 'pricetag'],
+  'restaurant',
+  'fast-food',
+  'flame',
+  'leaf',
+  'cafe',
+  'ice-cream',
+  'pizza',
+  'fish',
+  'nutrition',
+  'egg',
+  'basket',
+  'pricetag',
 ];
 export const PROMOTION_KINDS = ['percent', 'fixed', 'buyXgetY'];
 
