@@ -75,7 +75,7 @@ async function expectWholeBooks(shop, acknowledged) {
     `/reports/sales?branchId=${shop.branch.id}&from=2020-01-01&to=2099-01-01`,
   );
   expect(totals).toMatchObject([{ orders: orders.length, total: orders.length * 2000 }]);
-  const { data: levels } = await shop.owner.get(`/stock-levels?branchId=${shop.branch.id}`);
+  const { data: levels } = await shop.owner.get(`/stock-items?branchId=${shop.branch.id}`);
   expect(Number(levels.find(({ id }) => id === shop.stock.patty.id).onHand)).toBe(-orders.length);
 }
 

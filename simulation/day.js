@@ -137,7 +137,9 @@ export async function simulateDay(restaurant, random) {
     world.tally('orders', orders.length);
     world.tally('commands', saved.length);
     for (const { reason, detail } of reviews)
-      world.tally(`review: ${[reason, detail.command?.type, detail.code].join(' ').trim()}`);
+      world.tally(
+        `review${counts.restores ? ' on a day with a restore' : ''}: ${[reason, detail.command?.type, detail.code].join(' ').trim()}`,
+      );
     return { counts, digest: createHash('sha256').update(JSON.stringify(orders)).digest('hex').slice(0, 12) };
   } finally {
     await world.server.remove();

@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 import { withDatabase } from '../cli/withDatabase.js';
 import { lockDataFolder } from '../db/folderLock.js';
 import { acrossAccounts, db, transaction } from '../db/index.js';
-import { startNewEpoch } from '../sync/resend.js';
+import { startNewEpoch } from '../sync/epoch.js';
 import { hasAccounts } from './jobs.js';
 import {
   backupFolder,

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { loadConfig } from '../config.js';
 import { acrossAccounts, db } from '../db/index.js';
-import { GATHER_WAIT_MS } from '../sync/resend.js';
+import { BUSY_WAIT_MS, GATHER_WAIT_MS } from '../sync/resend.js';
 import { startTill } from '../sync/testing/till.js';
 import { createRestaurant, startTestServer } from '../testing/index.js';
 import { restoreBackup } from './restore.js';
@@ -104,7 +104,7 @@ test('connected terminals notice a restore by themselves, and get the restored m
   await expect.poll(() => rows('orders')).toMatchObject([{ status: 'paid' }]);
 });
 
-test('a terminal that is switched off holds the others up for a minute, and resends later', async () => {
+test('a terminal that is switched off holds the others up for a moment, and resends later', async () => {
   const { server, tills, items, backUp, restore, rows, syncAll } = await openInstall('cashier', 'cashier');
   const [present, absent] = tills;
   await backUp();
@@ -124,6 +124,45 @@ test('a terminal that is switched off holds the others up for a minute, and rese
   expect(await rows('orders')).toHaveLength(2);
   await absent.sync();
   expect(await rows('orders')).toHaveLength(3);
+});
+
+/** A restore that the waiter's terminal misses, though the counter took the cash for its order. */
+async function restoreWithoutOpener() {
+  const install = await openInstall('cashier', 'cashier');
+  const { server, tills, items, rows } = install;
+  const [waiter, counter] = tills;
+  await install.backUp();
+  await counter.sell([items.water]);
+  await counter.sync();
+  const orderId = await waiter.open([items.burger]);
+  await waiter.sync();
+  await counter.sync();
+  await counter.payCash(orderId);
+  await counter.sync();
+  await waiter.goOffline();
+  await install.restore();
+  await expect.poll(async () => (await rows('gatheredCommands')).length).toBeGreaterThan(0);
+  server.clock.advance(30 * 60_000);
+  await expect.poll(() => rows('gatheredCommands')).toHaveLength(1);
+  return { ...install, waiter, counter };
+}
+
+test('while nobody is working, a branch waits for the terminal whose orders the others need', async () => {
+  const { rows, syncAll } = await restoreWithoutOpener();
+  await syncAll();
+  expect(await rows('orders')).toMatchObject([{ status: 'paid' }, { status: 'paid' }]);
+  expect(await rows('reviews')).toEqual([]);
+});
+
+test('once new work has waited a minute, the branch goes on without that terminal', async () => {
+  const { server, counter, items, rows } = await restoreWithoutOpener();
+  await counter.sell([items.cola]);
+  await expect.poll(() => rows('gatheredCommands')).toHaveLength(4);
+  server.clock.advance(BUSY_WAIT_MS + 1000);
+  await counter.sync();
+  expect(await rows('orders')).toHaveLength(2);
+  expect(await rows('payments')).toHaveLength(3);
+  expect(await rows('reviews')).toMatchObject([{ reason: 'command_refused' }]);
 });
 
 test('changes too old for a terminal to have kept are reported as missing', async () => {

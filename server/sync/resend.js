@@ -1,57 +1,29 @@
-import { randomUUID } from 'node:crypto';
+import { id } from '@cloud-pos/core/fields';
 import { db, transaction } from '../db/index.js';
 import { now } from '../runtime.js';
+import { believableTime } from './admit.js';
 import { applyQueue } from './apply.js';
 import { readPosition } from './position.js';
 
 // After a restore, one terminal's payment may be for another's order. So a branch first gathers what its
 // terminals resend, and then applies it all in the order that it first arrived.
 
-/** How long a branch waits for a terminal that may be switched off, from the last resend that it received. */
-export const GATHER_WAIT_MS = 60_000;
-const NOT_STARTED = 0;
+const MINUTE_MS = 60_000;
+/** From the last resend received. Long enough for every terminal that is switched on to reconnect. */
+export const GATHER_WAIT_MS = 15_000;
+// Where a command needs an order that only an absent terminal has, the branch waits for that terminal too:
+// for an hour while nobody is working, and otherwise for a minute.
+const IDLE_WAIT_MS = 60 * MINUTE_MS;
+export const BUSY_WAIT_MS = MINUTE_MS;
+const RECENT_WORK_MS = 15 * MINUTE_MS;
+export const NOT_STARTED = 0;
 const COMMANDS_PER_REQUEST = 1000;
-
-/** Starts a new epoch in every branch of every account. Call it across accounts, after a restore. */
-export const startNewEpoch = () =>
-  transaction(async () => {
-    await db().updateTable('branches').set({ epoch: randomUUID(), gatherUntil: NOT_STARTED }).execute();
-    await db().updateTable('terminals').set({ owesResend: true }).execute();
-    await db().deleteFrom('gatheredCommands').execute();
-    await db().deleteFrom('changes').execute();
-    await assumeSignIns();
-  });
-
-/** The record of who signed in where since the backup is gone, and must not cost their sales. */
-async function assumeSignIns() {
-  const pairs = await db()
-    .selectFrom('terminals')
-    .innerJoin('staff', 'staff.accountId', 'terminals.accountId')
-    .select(['terminals.accountId', 'terminals.id as terminalId', 'staff.id as staffId'])
-    .select(['branchId', 'branchIds', 'role'])
-    .where('releasedAt', 'is', null)
-    .where('archivedAt', 'is', null)
-    .execute();
-  for (const { branchId, branchIds, role, ...signIn } of pairs) {
-    if (role !== 'admin' && !JSON.parse(branchIds).includes(branchId)) continue;
-    await db()
-      .insertInto('terminalSignIns')
-      .values({ ...signIn, signedInAt: 0 })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-}
 
 export const markResendDone = (terminal) =>
   db().updateTable('terminals').set({ owesResend: false }).where('id', '=', terminal.id).execute();
 
 const setGatherUntil = (branchId, gatherUntil) =>
-  db()
-    .updateTable('branches')
-    .set({ gatherUntil })
-    .where('id', '=', branchId)
-    .where('gatherUntil', 'is not', null)
-    .execute();
+  db().updateTable('branches').set({ gatherUntil }).where('id', '=', branchId).execute();
 
 export const lastGathered = (terminal) =>
   db()
@@ -72,7 +44,8 @@ export async function gather(terminal, last, commands) {
   const rows = fresh.map((command) => {
     const hasReceipt = command.resent && Number.isInteger(command.appliedAt);
     rank = Math.max(rank, hasReceipt ? Math.min(command.appliedAt, now()) : now());
-    return { branchId, terminalId, seq: command.seq, rank, command: JSON.stringify(command) };
+    const newAt = command.resent ? null : believableTime(command.at, terminal);
+    return { branchId, terminalId, seq: command.seq, rank, newAt, command: JSON.stringify(command) };
   });
   await transaction(async () => {
     if (terminal.gatherUntil === NOT_STARTED || fresh[0].resent) {
@@ -86,22 +59,45 @@ export async function gather(terminal, last, commands) {
   });
 }
 
-async function isStillWaiting(branchId) {
+/** The end of the branch's first wait, or undefined once no terminal owes a resend. */
+async function waitingUntil(branchId) {
   const owing = await db()
     .selectFrom('terminals')
     .innerJoin('branches', 'branches.id', 'terminals.branchId')
-    .select('terminals.id')
+    .select('gatherUntil')
     .where('branchId', '=', branchId)
     .where('owesResend', '=', true)
     .where('releasedAt', 'is', null)
-    .where('gatherUntil', '>', now())
     .executeTakeFirst();
-  return Boolean(owing);
+  return owing?.gatherUntil ?? undefined;
 }
 
-/** Applies the next part of what the branch has gathered, if its wait is over. */
-export async function applyGathered(branchId, plan) {
-  if (await isStillWaiting(branchId)) return;
+const heldUpWork = (branchId) =>
+  db()
+    .selectFrom('gatheredCommands')
+    .select('seq')
+    .where('branchId', '=', branchId)
+    .where('newAt', '>', now() - RECENT_WORK_MS)
+    .where('newAt', '<=', now() - BUSY_WAIT_MS)
+    .limit(1)
+    .executeTakeFirst();
+
+/** The rows before the first resent command whose order nobody has opened. */
+async function upToMissingOrder(rows) {
+  const orderIds = [...new Set(rows.flatMap(({ command }) => id.safeParse(command.orderId).data ?? []))];
+  if (orderIds.length === 0) return rows;
+  const stored = await db().selectFrom('orders').select('id').where('id', 'in', orderIds).execute();
+  const known = new Set(stored.map((order) => order.id));
+  const missing = rows.findIndex(({ command }) => {
+    if (command.type === 'order.open') known.add(command.orderId);
+    // A split makes the order that it names, and late lines make one with their command's id.
+    known.add(command.data?.toOrderId).add(command.id);
+    return command.resent && command.orderId && !known.has(command.orderId);
+  });
+  return missing < 0 ? rows : rows.slice(0, missing);
+}
+
+async function nextGathered(branchId) {
   const rows = await db()
     .selectFrom('gatheredCommands')
     .select(['terminalId', 'command'])
@@ -111,10 +107,20 @@ export async function applyGathered(branchId, plan) {
     .orderBy('seq')
     .limit(COMMANDS_PER_REQUEST)
     .execute();
+  return rows.map(({ terminalId, command }) => ({ terminalId, command: JSON.parse(command) }));
+}
+
+/** Applies the next part of what the branch has gathered, as far as it need not wait. */
+export async function applyGathered(branchId, plan) {
+  const until = await waitingUntil(branchId);
+  if (until > now()) return;
+  const next = await nextGathered(branchId);
+  const isPatient = until + IDLE_WAIT_MS > now() && !(await heldUpWork(branchId));
+  const rows = isPatient ? await upToMissingOrder(next) : next;
   for (let start = 0, end = 0; start < rows.length; start = end) {
     const { terminalId } = rows[start];
     while (rows[end]?.terminalId === terminalId) end += 1;
-    const commands = rows.slice(start, end).map(({ command }) => JSON.parse(command));
+    const commands = rows.slice(start, end).map(({ command }) => command);
     if (!(await applyQueue(await readPosition(terminalId), plan, commands))) return;
     await db()
       .deleteFrom('gatheredCommands')
@@ -122,5 +128,6 @@ export async function applyGathered(branchId, plan) {
       .where('seq', '<=', commands.at(-1).seq)
       .execute();
   }
-  if (rows.length < COMMANDS_PER_REQUEST) await setGatherUntil(branchId, null);
+  const isDrained = rows.length === next.length && rows.length < COMMANDS_PER_REQUEST;
+  if (isDrained) await setGatherUntil(branchId, null);
 }

@@ -14,7 +14,9 @@ export async function receiveUpload(
   const terminal = await readPosition(terminalId);
   // A released terminal can read nothing, so it cannot take part in a resend.
   const isReleased = terminal.releasedAt !== null;
-  const isGathering = terminal.gatherUntil !== null && !isReleased;
+  // One that comes late starts the gathering again, since it may need another that is later still.
+  const isLate = terminal.gatherUntil === null && terminal.owesResend && commands[0].seq <= resendThroughSeq;
+  const isGathering = (terminal.gatherUntil !== null || Boolean(isLate)) && !isReleased;
   const gathered = isGathering ? await lastGathered(terminal) : undefined;
   const isBehind = epoch !== terminal.epoch || after > Math.max(terminal.appliedSeq, gathered?.seq ?? 0);
   if (isBehind && !isReleased) return { reset: true, now: now() };

@@ -15,7 +15,14 @@ export async function up({ createTable, createIndex, addColumns }) {
   });
   await createTable(
     'gatheredCommands',
-    { branchId: 'text', terminalId: 'text', seq: 'integer', rank: 'integer', command: 'json' },
+    {
+      branchId: 'text',
+      terminalId: 'text',
+      seq: 'integer',
+      rank: 'integer',
+      newAt: 'integer?',
+      command: 'json',
+    },
     { primaryKey: ['terminalId', 'seq'], indexes: [['branchId', 'rank', 'terminalId', 'seq']] },
   );
 }
