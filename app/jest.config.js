@@ -1,22 +1,17 @@
 const preset = require('jest-expo/android/jest-preset');
 
-const UNCOMPILED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  '@react-navigation',
-  'expo',
-  '@expo',
-  '@shopify',
-  '@noble',
-  'uuid',
-];
+const [uncompiledPackages, ...neverCompiled] = preset.transformIgnorePatterns;
 
 module.exports = {
   preset: 'jest-expo/android',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  transform: { '\\.ttf$': '<rootDir>/__tests__/support/fileAsPath.js' },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
-    ...preset.transformIgnorePatterns.slice(1),
+    uncompiledPackages.replace('(?!(', '(?!(@shopify|@noble|uuid|fontkit|restructure|'),
+    ...neverCompiled,
   ],
-  testTimeout: 180_000,
+  // Node has no XMLHttpRequest, so requests to the real server go through axios's Node build.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  // The first test compiles the whole app.
+  testTimeout: 300_000,
 };

@@ -11,7 +11,7 @@ import { CredentialFields, PinField } from './CredentialFields';
 const newPinSchema = loginSchema.extend({ pin });
 
 /** What the owner's password can do on a paired device. */
-const OwnerSheet = ({ onClose }) => {
+export const OwnerSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const [unpairing, setUnpairing] = useState(false);
   const mustWait = useTill((till) => unpairing && till.waitingCount > 0);
@@ -52,5 +52,3 @@ const OwnerSheet = ({ onClose }) => {
     </Sheet>
   );
 };
-
-export default OwnerSheet;

@@ -5,14 +5,12 @@ import { Button, Card, Header, IconButton, Screen, Text } from '../../components
 import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { PinPad } from '../../components/PinPad';
 import { useLayout } from '../../hooks/useLayout';
-import { lazyScreen } from '../../navigation/lazyScreen';
 import { signInWithPin } from '../../services/session/staff';
 import { useSession } from '../../stores/sessionStore';
 import { useTill } from '../../stores/tillStore';
 import { radius, space } from '../../styles/tokens';
 import { LostPairing } from './LostPairing';
-
-const OwnerSheet = lazyScreen(() => import('./OwnerSheet'));
+import { OwnerSheet } from './OwnerSheet';
 
 const PinEntry = () => {
   const { t } = useTranslation();

@@ -1,0 +1,1 @@
+module.exports = { process: (_source, file) => ({ code: `module.exports = ${JSON.stringify(file)};` }) };
