@@ -19,6 +19,8 @@ export default {
         'server/db/migrations/*.js',
         'e2e/scenes/*.js',
         'bench/suites/*.js',
+        'bench/support/timeRendering.js',
+        'simulation/worker.js',
       ],
       ignoreDependencies: ['patch-package'],
     },
