@@ -63,6 +63,7 @@ export async function startStandInPrinter({ name = 'Printer', protocol = 'escpos
         data,
       });
       if (printer.pages.length > MAX_PAGES) printer.pages.shift();
+      server.emit('page');
       if (job.mode === 'dropping') socket.resetAndDestroy();
     }
   }
@@ -93,6 +94,7 @@ export async function startStandInPrinter({ name = 'Printer', protocol = 'escpos
   return Object.assign(printer, {
     ip: '127.0.0.1',
     port: server.address().port,
+    nextPage: () => once(server, 'page'),
     close() {
       current?.destroy();
       return new Promise((resolve) => server.close(resolve));
