@@ -53,7 +53,7 @@ async function sendDishes(till, ...names) {
 }
 
 const printed = (printer, count) => expect.poll(() => printer.pages.length).toBe(count);
-const mark = (till, count = 1) => till.button('printing.mark', { count });
+const mark = (till) => till.button('printing.mark', { number: 1 });
 const inSheet = (till, key, values) =>
   till.role('dialog', 'printing.title').getByRole('button', { name: till.t(key, values), exact: true });
 

@@ -60,7 +60,7 @@ export default [
       }
       await sendOrder(till);
       await leaveEditor(till);
-      await till.button(new RegExp(`^${till.t('printing.mark', { count: 2 })}`)).click();
+      await till.button('printing.mark', { number: 2 }).click();
       await till.button('printing.release.uncertain').waitFor();
     },
   },

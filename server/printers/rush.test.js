@@ -48,6 +48,7 @@ async function withPrinting(till) {
       queue: desk.queue,
       till: till.state,
       canPrint: () => true,
+      isConnected: () => true,
       language: () => 'en',
       now,
       newId: randomUUID,

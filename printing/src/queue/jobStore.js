@@ -1,5 +1,12 @@
 // Hours of a busy till. A ticket whose key has been forgotten is old by then, so staff are asked about it.
 const REMEMBERED_KEYS = 1500;
+// A printer may be dead for weeks with nobody clearing its jobs, and the record is written whole.
+const MAX_OLD_JOBS = 300;
+
+function withoutOldest(jobs) {
+  const dropped = new Set(jobs.filter((job) => job.cause === 'old').slice(0, -MAX_OLD_JOBS));
+  return jobs.filter((job) => !dropped.has(job));
+}
 
 /**
  * The jobs, and the keys that they were added under, in one stored record so that both change together.
@@ -34,7 +41,7 @@ export async function openJobStore(storage, onChange) {
       if (keys.has(key)) return Promise.resolve();
       if (key) keys.add(key);
       if (keys.size > REMEMBERED_KEYS) keys.delete(keys.values().next().value);
-      return save([...jobs, ...newJobs.map((job) => ({ ...job, state: 'waiting' }))]);
+      return save([...withoutOldest(jobs), ...newJobs.map((job) => ({ ...job, state: 'waiting' }))]);
     },
     update: (ids, changesFor) =>
       save(jobs.map((job) => (ids.includes(job.id) ? { ...job, ...changesFor(job) } : job))),

@@ -171,7 +171,8 @@ export async function openPrintQueue({
     discard: (jobIds) => thenDrain(store.remove(idle(jobIds))),
 
     /** Sends bytes now or never. A drawer must not spring open minutes after the sale. */
-    sendNow: (printer, bytes) => inTurn(printer, () => transport.print({ printer, bytes })),
+    sendNow: (printer, bytes) =>
+      inTurn(printer, () => transport.print({ printer, bytes })).catch(() => notSent('device_error')),
 
     stop() {
       stopped = true;

@@ -138,3 +138,11 @@ test('a document that cannot be drawn holds up no other', async () => {
   expect(counter.paper('grill')).toEqual(['new: kebab']);
   expect(counter.jobs).toMatchObject([{ state: 'held', cause: 'unprintable' }]);
 });
+
+test('old jobs that nobody clears do not pile up without end', async () => {
+  const counter = await openCounter();
+  const oldJob = (id) => ({ id, printerId: 'grill', document: {}, since: 0 });
+  await counter.queue.add(Array.from({ length: 400 }, (_, index) => oldJob(index)));
+  await counter.queue.add([oldJob('last')]);
+  expect(idsOf(counter)).toEqual([...Array.from({ length: 300 }, (_, index) => 100 + index), 'last']);
+});

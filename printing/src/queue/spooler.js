@@ -19,7 +19,8 @@ const printedKey = (ticketId) => `printed:${ticketId}`;
  * `onStranded` gets the tickets that reach no screen and no printer, as `[{order, ticket, parts, cause}]`.
  */
 export function createSpooler(options) {
-  const { terminalId, queue, till, canPrint, language, now, newId, claim, report, onStranded } = options;
+  const { terminalId, queue, till, canPrint, isConnected, language, now, newId, claim, report, onStranded } =
+    options;
   let timer = null;
   let retryTimer = null;
   let askedAt = new Map();
@@ -37,6 +38,9 @@ export function createSpooler(options) {
       .catch(() => {});
 
   const ticketDocuments = (parts) => parts.map((part) => ticketDocument(till().menu, language(), part));
+
+  // A till whose bridge is down must not take tickets from one that can print them.
+  const claimIfConnected = async (orderId, ticketId) => (await isConnected()) && claim(orderId, ticketId);
 
   function look() {
     timer = null;
@@ -78,7 +82,7 @@ export function createSpooler(options) {
       }
       const hasPrinter = kitchenPrinters.length + labelPrinters.length > 0;
       if (!isMine && hasPrinter && isOnServer && connection === 'online' && canPrint())
-        ask(claim, 'claim', parts[0]);
+        ask(claimIfConnected, 'claim', parts[0]);
 
       const strand = (cause) => stranded.push({ order: parts[0].order, ticket, parts, cause });
       if (!isOnServer && connection === 'offline') strand('offline');

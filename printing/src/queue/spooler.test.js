@@ -85,6 +85,14 @@ describe('who prints', () => {
     expect(counter.paper('bar')).toEqual(['new: tea']);
   });
 
+  test('a till whose bridge is down claims nothing', async () => {
+    const counter = await openCounter();
+    counter.bridgeIsDown = true;
+    counter.send('a', { cola: 'Bar' }, { canPrint: false });
+    await counter.settled();
+    expect(counter.till.orders.a.tickets[0].printBy).toBe(null);
+  });
+
   test('a dish that the kitchen has already made is not claimed', async () => {
     const counter = await openCounter();
     counter.send('a', { cola: 'Bar' }, { canPrint: false });

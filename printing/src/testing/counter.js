@@ -92,6 +92,7 @@ export async function openCounter({ printers = {}, patienceMs = 0 } = {}) {
       queue: counter.queue,
       till: () => till,
       canPrint: () => counter.canPrint,
+      isConnected: () => !counter.bridgeIsDown,
       language: () => 'en',
       now,
       newId: randomUUID,

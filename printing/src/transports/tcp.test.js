@@ -1,5 +1,6 @@
+import { EventEmitter } from 'node:events';
 import { createServer } from 'node:net';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startStandInPrinter } from '../../../stand-ins/printer/printer.js';
 import { ticketDocument } from '../documents/index.js';
 import { createBitmap } from '../dots/bitmap.js';
@@ -7,6 +8,7 @@ import { createNodeRenderer, createNodeTransport } from '../node.js';
 import { escpos } from '../protocols/escpos.js';
 import { advanceSample, SAMPLE_SHOP, sampleOrder } from '../samples.js';
 import { AT, dotsApart, everyDocument, lastTicket, printerRecord } from '../testing/documents.js';
+import { createTcpTransport } from './tcp.js';
 
 const renderer = createNodeRenderer();
 const documents = everyDocument('ar');
@@ -125,4 +127,16 @@ describe('outcomes', () => {
     const transport = createNodeTransport({ ...PATIENT, statusMs: 200 });
     expect(await transport.print({ printer, bytes: escpos.drawerKick })).toEqual({ outcome: 'sent' });
   });
+});
+
+test('a socket is never destroyed before it connects, which crashes React Native', async () => {
+  const socket = Object.assign(new EventEmitter(), { destroy: vi.fn() });
+  const transport = createTcpTransport(() => socket, { connectMs: 1 });
+  expect(await transport.print({ printer: printerRecord() })).toEqual({
+    outcome: 'notSent',
+    cause: 'unreachable',
+  });
+  expect(socket.destroy).not.toHaveBeenCalled();
+  socket.emit('connect');
+  expect(socket.destroy).toHaveBeenCalledOnce();
 });

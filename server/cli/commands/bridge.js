@@ -18,7 +18,10 @@ export function register(program) {
       const bridge = await startBridge({ port, dataDir: loadConfig().dataDir, onPaired });
       console.log(`The print bridge is running on 127.0.0.1:${bridge.port}. Leave this window open.`);
       if (bridge.pairedOrigin()) onPaired(bridge.pairedOrigin(), bridge.pairingCode());
-      else console.log(`In the app, open Manage > Printers and enter the code ${bridge.pairingCode()}`);
+      else
+        console.log(
+          `In the app, open Manage > Branch setup > Printers and enter the code ${bridge.pairingCode()}`,
+        );
       // A job that is on its way to a printer is finished first.
       for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, bridge.close);
     });

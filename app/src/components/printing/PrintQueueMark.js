@@ -13,7 +13,7 @@ const PrintQueueMark = () => {
       tone="error"
       icon="print-outline"
       label={String(count)}
-      aria-label={t('printing.mark', { count })}
+      aria-label={t('printing.mark', { number: count })}
       onPress={openPrintQueueSheet}
     />
   );

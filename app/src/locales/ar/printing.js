@@ -1,11 +1,6 @@
 export default {
   title: 'لم يُطبع',
-  mark_zero: 'لا شيء ينتظر الطباعة',
-  mark_one: 'ورقة واحدة لم تُطبع',
-  mark_two: 'ورقتان لم تُطبعا',
-  mark_few: '{{count}} أوراق لم تُطبع',
-  mark_many: '{{count}} ورقة لم تُطبع',
-  mark_other: '{{count}} ورقة لم تُطبع',
+  mark: 'لم يُطبع: {{number}}',
   review: 'مراجعة',
   more: 'و{{number}} غيرها',
   inProgress: 'جارٍ الطباعة…',
@@ -39,7 +34,7 @@ export default {
     printer_removed: 'لم تعد هذه الطابعة في قائمة الفرع.',
     device_error: 'تعذّر على هذا الجهاز الإرسال إلى {{printer}}. تأكد من وجود مساحة تخزين.',
     bridge_unreachable: 'جسر الطباعة لا يعمل على هذا الحاسوب.',
-    bridge_unpaired: 'أعد ربط جسر الطباعة من الإدارة ثم الطابعات.',
+    bridge_unpaired: 'أعد ربط جسر الطباعة من الإدارة ثم تجهيز الفرع ثم الطابعات.',
     bridge_refused: 'جسر الطباعة لا يعرف الطابعة {{printer}} بعد، ويحتاج إلى الإنترنت ليتعرّف عليها.',
   },
   held: {

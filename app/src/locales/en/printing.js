@@ -1,7 +1,6 @@
 export default {
   title: 'Not printed',
-  mark_one: '{{count}} item not printed',
-  mark_other: '{{count}} items not printed',
+  mark: 'Not printed: {{number}}',
   review: 'Review',
   more: 'And {{number}} more',
   inProgress: 'Printing…',
@@ -35,7 +34,7 @@ export default {
     printer_removed: 'This printer is no longer in the branch’s list.',
     device_error: 'This device could not send to {{printer}}. Check that it has free storage.',
     bridge_unreachable: 'The print bridge is not running on this computer.',
-    bridge_unpaired: 'The print bridge needs pairing again, under Manage, Printers.',
+    bridge_unpaired: 'The print bridge needs pairing again, under Manage, Branch setup, Printers.',
     bridge_refused: 'The print bridge does not know {{printer}} yet. It needs the internet to learn of it.',
   },
   held: {

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
-import { RecordList } from '../../components/records';
+import { RecordList, useRecord } from '../../components/records';
+import { useLanguage } from '../../hooks/useLanguage';
 import { printTestPage } from '../../services/printing/setup';
 import { useTill } from '../../stores/tillStore';
 import { PrinterFields } from './PrinterFields';
@@ -42,6 +43,9 @@ const TestPageButton = ({ printer }) => {
 const PrinterSettings = ({ branchId }) => {
   const { t } = useTranslation();
   const isOwnBranch = useTill((till) => till.menu?.branch.id === branchId);
+  const { nameOf } = useLanguage();
+  const stations = useRecord(`/branches/${branchId}`).data?.stations ?? [];
+  const stationName = (name) => nameOf(stations.find((station) => station.name === name) ?? { name });
 
   const row = (printer) => ({
     title: printer.name,
@@ -50,7 +54,7 @@ const PrinterSettings = ({ branchId }) => {
     icon: ICONS[printer.role],
     badges: [
       { label: t(`printers.roles.${printer.role}`), tone: 'accent' },
-      printer.role !== 'receipt' && { label: printer.station ?? t('printers.otherStations') },
+      printer.role !== 'receipt' && { label: stationName(printer.station) ?? t('printers.otherStations') },
       printer.drawer && { label: t('printers.drawer') },
     ],
     actions: isOwnBranch && <TestPageButton printer={printer} />,

@@ -9,6 +9,8 @@ export const needsBridge = false;
 /** Expo Go has no socket module, and the library throws as it loads there. */
 export const reachesPrinters = () => Boolean(NativeModules.TcpSockets);
 
+export const isConnected = () => true;
+
 export const transport = createTcpTransport((options) =>
   require('react-native-tcp-socket').createConnection(options, () => {}),
 );

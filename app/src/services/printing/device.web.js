@@ -1,4 +1,4 @@
-import { createBridgeTransport } from '@cloud-pos/printing/transports/bridge';
+import { bridgeFault, createBridgeTransport } from '@cloud-pos/printing/transports/bridge';
 import { Asset } from 'expo-asset';
 import { usePrinting } from '../../stores/printStore';
 
@@ -6,7 +6,11 @@ export const needsBridge = true;
 
 export const reachesPrinters = (settings) => settings.bridge !== null;
 
-export const transport = createBridgeTransport(() => usePrinting.getState().settings.bridge);
+const pairing = () => usePrinting.getState().settings.bridge;
+
+export const isConnected = async () => (await bridgeFault(pairing())) === null;
+
+export const transport = createBridgeTransport(pairing);
 
 export async function readFont(fontFile) {
   const response = await fetch(Asset.fromModule(fontFile).uri);

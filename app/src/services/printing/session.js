@@ -11,7 +11,7 @@ import { newId } from '../ids';
 import { readCache, writeCache } from '../storage/cache';
 import { dispatch, serverNow, setCanPrint } from '../till';
 import { showError } from '../toasts';
-import { reachesPrinters, transport } from './device';
+import { isConnected, reachesPrinters, transport } from './device';
 import { loadRendering, warmUp } from './loadRendering';
 import { announceQueueEvent, announceStranded } from './notices';
 
@@ -76,6 +76,7 @@ async function open(terminalId, isWanted) {
     queue,
     till: useTill.getState,
     canPrint,
+    isConnected,
     language: () => i18next.language,
     now: serverNow,
     newId,
