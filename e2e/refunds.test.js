@@ -43,7 +43,7 @@ test('a cashier finds an order in the history and refunds one line, then the res
   await till.button('history.refund.open').click();
   await confirmRefund(till);
   await till.enterPin(shop.pins.manager);
-  await till.text('orders.badge.refunded').waitFor();
+  await till.text('history.refundedQty', { qty: 2 }).waitFor();
   await till.button('history.refund.open').waitFor({ state: 'hidden' });
   expect([(await shop.owner.get(`/orders/${order.id}`)).refunded, await points()]).toEqual([4750, 0]);
   const { data: movements } = await shop.owner.get(`/stock-items/${shop.stock.patty.id}/movements`);

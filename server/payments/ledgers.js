@@ -27,6 +27,6 @@ export function attachCash(refusedOrderId, order, { id, amount, amountBase, appl
   return db()
     .updateTable('payments')
     .set({ orderId: order.id, hasOrder: true, amount, amountBase, applied, change, rounding })
-    .where((eb) => eb.and({ id, orderId: refusedOrderId, hasOrder: false }))
+    .where((eb) => eb.and({ id, orderId: refusedOrderId, hasOrder: 0 }))
     .execute();
 }

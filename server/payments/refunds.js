@@ -11,6 +11,12 @@ import { actorOf } from './take.js';
 
 const STATUS_BY_VERDICT = { refunded: 'done', declined: 'failed' };
 
+function statusAfter({ status, problem }, byHand) {
+  if (!problem) return STATUS_BY_VERDICT[status];
+  // A gateway cannot be removed while a refund is pending, so this one was never sent.
+  return problem === 'gateway_not_set' ? 'failed' : byHand;
+}
+
 function findTender(order, tenderId) {
   for (const refund of order.refunds) {
     const tender = refund.tenders.find(({ id }) => id === tenderId);
@@ -30,8 +36,7 @@ async function pushTender(order, tenderId, actor, byHand) {
   const { paymentId: chargeId, amount, currency } = tender;
   const refund = { id: `${tenderId}-${attempt}`, chargeId, amount, currency };
   const verdict = await sendRefund(await findGateway(order.branchId), refund);
-  const status =
-    verdict.problem === 'gateway_not_set' ? 'failed' : (STATUS_BY_VERDICT[verdict.status] ?? byHand);
+  const status = statusAfter(verdict, byHand);
   if (!status) return;
   await inBranch(order.branchId, async (work) => {
     // A late "declined" for an earlier attempt must not free the money while a newer one is under way.

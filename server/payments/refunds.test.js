@@ -82,3 +82,11 @@ test("a manager's word on a refund counts only while the gateway is silent", asy
   expect(tenderOf(await settle(silent, 'failed')).status).toBe('failed');
   expect(await reviews()).toMatchObject([{ reason: 'refund_failed' }]);
 });
+
+test('a card refund in a branch that has since removed its gateway fails, and can be given in cash', async () => {
+  const paid = await paidOrder();
+  await scene.shop.owner.delete(`/branches/${paid.branchId}/gateway`);
+  const order = await refund(paid);
+  expect(tenderOf(order).status).toBe('failed');
+  expect(tenderOf(await settle(order, 'cash'))).toMatchObject({ status: 'done', method: 'cash' });
+});

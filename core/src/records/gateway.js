@@ -4,7 +4,7 @@ import { sum } from '../money.js';
 import { asciiDigits } from '../text.js';
 
 export const DEFAULT_GATEWAY_TIMEOUT_SECONDS = 10;
-export const MAX_GATEWAY_TIMEOUT_SECONDS = 20;
+const MAX_GATEWAY_TIMEOUT_SECONDS = 20;
 
 /** An empty `secret` keeps the stored one. It travels in a header, so it is plain ASCII. */
 export const gatewaySchema = z.object({

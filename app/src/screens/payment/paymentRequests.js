@@ -1,13 +1,14 @@
-import { MAX_GATEWAY_TIMEOUT_SECONDS } from '@cloud-pos/core/records/gateway';
+import { refuse } from '@cloud-pos/core/refusal';
 import { refreshRecords } from '../../components/records/useRecords';
 import { api } from '../../services/api';
 import { withApproval } from '../../services/approval';
 import { canPrint, openDrawer } from '../../services/printing';
 import { whenSynced } from '../../services/till';
 import { useSession } from '../../stores/sessionStore';
+import { useTill } from '../../stores/tillStore';
 
-// A retry may wait for the gateway twice.
-const TIMEOUT_MS = (2 * MAX_GATEWAY_TIMEOUT_SECONDS + 10) * 1000;
+// A retry may wait for the gateway twice, for up to 20 seconds each.
+const TIMEOUT_MS = 50_000;
 
 /** A till uploads its queue first. The owner's unpaired back office has none. */
 async function post(path, body, { headers, onSend } = {}) {
@@ -25,10 +26,12 @@ export const requestPayment = (body, onSend) => post('/payments', body, { onSend
 export const requestPaymentStep = (orderId, paymentId, step, body) =>
   post(`/orders/${orderId}/payments/${paymentId}/${step}`, body).finally(refreshRecords);
 
-const postApproved = (orderId, path, body) =>
-  withApproval('refund', orderId, (headers) => post(`/orders/${orderId}${path}`, body, { headers })).finally(
-    refreshRecords,
-  );
+async function postApproved(orderId, path, body) {
+  // Said before a manager is fetched to type a PIN.
+  if (useTill.getState().connection === 'offline') refuse('offline', 'This needs a connection.');
+  const request = (headers) => post(`/orders/${orderId}${path}`, body, { headers });
+  return withApproval('refund', orderId, request).finally(refreshRecords);
+}
 
 /** `kind` is refunds or returns. Resolves to `{order, refund}`, with the drawer open if cash goes back. */
 export async function requestMoneyBack(orderId, kind, body) {
