@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { postgresProgram, startPostgres } from '../scripts/lib/postgres.js';
 import { startServer } from '../scripts/lib/server.js';
 import { run } from '../scripts/lib/steps.js';
+import { recentSales } from '../server/sync/testing/books.js';
 import { startTill } from '../server/sync/testing/till.js';
 import { createRestaurant } from '../server/testing/restaurant.js';
 
@@ -71,9 +72,7 @@ async function expectWholeBooks(shop, acknowledged) {
   expect(new Set(orders.map(({ businessDay, number }) => `${businessDay} ${number}`)).size).toBe(
     orders.length,
   );
-  const { totals } = await shop.owner.get(
-    `/reports/sales?branchId=${shop.branch.id}&from=2020-01-01&to=2099-01-01`,
-  );
+  const { totals } = await recentSales(shop);
   expect(totals).toMatchObject([{ orders: orders.length, total: orders.length * 2000 }]);
   const { data: levels } = await shop.owner.get(`/stock-items?branchId=${shop.branch.id}`);
   expect(Number(levels.find(({ id }) => id === shop.stock.patty.id).onHand)).toBe(-orders.length);

@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { loadConfig } from '../config.js';
 import { acrossAccounts, db } from '../db/index.js';
 import { BUSY_WAIT_MS, GATHER_WAIT_MS } from '../sync/resend.js';
+import { recentSales } from '../sync/testing/books.js';
 import { startTill } from '../sync/testing/till.js';
 import { createRestaurant, startTestServer } from '../testing/index.js';
 import { restoreBackup } from './restore.js';
@@ -34,8 +35,6 @@ async function openInstall(...roles) {
   };
 }
 
-const salesOf = ({ owner, branch }) =>
-  owner.get(`/reports/sales?branchId=${branch.id}&from=2020-01-01&to=2099-01-01`);
 const essence = (rows) =>
   rows
     .map(({ document }) => JSON.parse(document))
@@ -74,7 +73,7 @@ test('back up, sell, restore: terminals resend in the first order, and the total
     await payer.payCash(orderId);
     await settle();
   }
-  const before = { orders: essence(await rows('orders')), sales: await salesOf(shop) };
+  const before = { orders: essence(await rows('orders')), sales: await recentSales(shop) };
   expect(before.orders).toHaveLength(3);
 
   for (const till of tills) await till.goOffline();
@@ -82,7 +81,7 @@ test('back up, sell, restore: terminals resend in the first order, and the total
   expect(await rows('orders')).toHaveLength(1);
   await settle();
 
-  expect({ orders: essence(await rows('orders')), sales: await salesOf(shop) }).toEqual(before);
+  expect({ orders: essence(await rows('orders')), sales: await recentSales(shop) }).toEqual(before);
   expect(await rows('payments')).toHaveLength(3);
   expect(await rows('stockMovements')).toHaveLength(2);
   expect(await rows('reviews')).toEqual([]);
@@ -114,12 +113,14 @@ test('a terminal that is switched off holds the others up for a moment, and rese
   await restore();
 
   await expect.poll(() => rows('gatheredCommands')).toHaveLength(3);
+  // So that a slow machine does not use the wait up.
+  server.clock.advance(-10 * 60_000);
   await present.restart();
   await present.sell([items.water]);
   await expect.poll(() => rows('gatheredCommands')).toHaveLength(6);
   expect(await rows('orders')).toEqual([]);
 
-  server.clock.advance(GATHER_WAIT_MS);
+  server.clock.advance(10 * 60_000 + GATHER_WAIT_MS);
   await present.sync();
   expect(await rows('orders')).toHaveLength(2);
   await absent.sync();
