@@ -13,6 +13,7 @@ export function createEditorSession({ orderId, draft }, navigation) {
   const id = orderId ?? newId();
   const store = createStore(() => ({
     draft: { type: 'takeaway', ...draft },
+    query: '',
     sheet: null,
     isCartOpen: false,
     isPaying: false,

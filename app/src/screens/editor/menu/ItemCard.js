@@ -2,16 +2,18 @@ import { formatAmount, sum } from '@cloud-pos/core/money';
 import { wantedQty } from '@cloud-pos/core/orders/model';
 import { Image } from 'expo-image';
 import i18next from 'i18next';
-import { memo } from 'react';
+import { createContext, memo, useContext, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Icon, Text } from '../../../components';
 import { assetUrl } from '../../../services/api';
 import { grounds } from '../../../styles/palette';
-import { colors, radius, space, tones } from '../../../styles/tokens';
+import { radius, space, tones } from '../../../styles/tokens';
 import { pickItem } from '../editorActions';
 import { useEditedOrder, useEditor } from '../editorSession';
 
-function stockNote({ isSoldOut, onHand }) {
+const CardContext = createContext(null);
+
+function stockNote(isSoldOut, onHand) {
   if (isSoldOut) return i18next.t('editor.soldOut.badge');
   if (onHand === undefined) return null;
   return Number(onHand) > 0
@@ -19,42 +21,42 @@ function stockNote({ isSoldOut, onHand }) {
     : i18next.t('editor.noStock');
 }
 
-/** Each card watches its own count and stock, so that a tap redraws this card alone. */
-export const ItemCard = memo(({ item, name, icon, tone = 'neutral', compact }) => {
-  const editor = useEditor();
-  const state = useEditedOrder((order, till) => ({
+const Picture = memo(({ imageUrl, icon, tone, compact, isSoldOut }) => {
+  const { ground, ink } = tones[isSoldOut ? 'neutral' : tone];
+  return (
+    <View style={[styles.tile, compact && styles.compactTile, grounds[ground], imageUrl && styles.photoTile]}>
+      {imageUrl ? (
+        <Image
+          alt=""
+          source={assetUrl(imageUrl)}
+          recyclingKey={imageUrl}
+          style={[styles.photo, isSoldOut && styles.faded]}
+        />
+      ) : (
+        <Icon name={icon} size={compact ? 20 : 24} color={isSoldOut ? 'disabled' : ink} />
+      )}
+    </View>
+  );
+});
+
+/** Watches its own count and stock, so that a tap redraws one card alone. */
+const Face = () => {
+  const { item, name, icon, tone = 'neutral', compact } = useContext(CardContext);
+  const { qty, isSoldOut, onHand, currency } = useEditedOrder((order, till) => ({
     qty: order ? sum(order.lines, (line) => (line.itemId === item.id ? wantedQty(line) : 0)) : 0,
     isSoldOut: Boolean(till.soldOut[item.id]),
     onHand: till.lowStock[item.stockItemId],
     currency: till.menu?.branch.currency,
   }));
-  const { qty, isSoldOut, currency } = state;
-  const { ground, ink } = tones[isSoldOut ? 'neutral' : tone];
-  const tile = [styles.tile, compact && styles.compactTile, grounds[ground]];
-  const price = formatAmount(item.price, currency);
-  const note = stockNote(state);
-
+  const note = stockNote(isSoldOut, onHand);
   return (
-    <Card
-      testID="item-card"
-      onPress={() => pickItem(editor, item)}
-      onLongPress={() => editor.openSheet('item', { itemId: item.id })}
-      style={[styles.card, compact && styles.compact, isSoldOut && styles.soldOut]}
-    >
-      {item.imageUrl ? (
-        <View style={[tile, styles.photoTile, isSoldOut && styles.faded]}>
-          <Image alt="" source={assetUrl(item.imageUrl)} recyclingKey={item.id} style={styles.photo} />
-        </View>
-      ) : (
-        <View style={tile}>
-          <Icon name={icon} size={compact ? 20 : 24} color={isSoldOut ? 'disabled' : ink} />
-        </View>
-      )}
+    <>
+      <Picture imageUrl={item.imageUrl} icon={icon} tone={tone} compact={compact} isSoldOut={isSoldOut} />
       <Text bold size="label" color={isSoldOut ? 'secondary' : 'text'} numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       <Text color={isSoldOut ? 'secondary' : 'textSoft'} style={styles.price}>
-        {price}
+        {formatAmount(item.price, currency)}
       </Text>
       {(qty > 0 || note) && (
         <View style={styles.badges}>
@@ -62,14 +64,38 @@ export const ItemCard = memo(({ item, name, icon, tone = 'neutral', compact }) =
           {note && <Badge tone={isSoldOut ? 'neutral' : 'warning'} label={note} />}
         </View>
       )}
-    </Card>
+    </>
+  );
+};
+
+const Frame = memo(({ shown, compact }) => (
+  <Card
+    testID="item-card"
+    onPress={() => pickItem(shown.current.editor, shown.current.item)}
+    onLongPress={() => shown.current.editor.openSheet('item', { itemId: shown.current.item.id })}
+    style={[styles.card, compact && styles.compact]}
+  >
+    <Face />
+  </Card>
+));
+
+/** The pressable frame is the dearest part to redraw, so it stays as it is when the card gets another item. */
+export const ItemCard = memo((props) => {
+  const editor = useEditor();
+  const shown = useRef(null);
+  useLayoutEffect(() => {
+    shown.current = { editor, item: props.item };
+  });
+  return (
+    <CardContext value={props}>
+      <Frame shown={shown} compact={props.compact} />
+    </CardContext>
   );
 });
 
 const styles = StyleSheet.create({
   card: { flex: 1, minHeight: 122, padding: space.md, paddingBottom: 10 },
   compact: { minHeight: 102, paddingTop: space.sm, paddingBottom: space.sm },
-  soldOut: { backgroundColor: colors.page },
   tile: {
     width: 44,
     height: 44,
