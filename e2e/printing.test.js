@@ -178,6 +178,19 @@ test('with the server down the till prints its tickets, and offers the receipt p
   expect([grill.pages.length, counter.pages.length]).toEqual([1, 1]);
 });
 
+test('offline with no printer, staff are told that the kitchen has not got the order', async () => {
+  const till = await stage.openTill(await stage.createShop(), { serviceWorkers: 'block' });
+  await startOrder(till);
+  await till.page.waitForLoadState('networkidle');
+  await till.setOffline(true);
+  await ringItem(till, 'Burger');
+  await sendOrder(till);
+  await mark(till).click();
+  await till.text('printing.stranded.offline').waitFor();
+  await till.setOffline(false);
+  await till.text('printing.allSettled').waitFor();
+});
+
 test('a locked till prints for a browser with no bridge, and for the API', async () => {
   const { shop, till, grill } = await openShop('grill');
   await till.button('Manager').click();

@@ -4,9 +4,11 @@ import { useSession } from '../../stores/sessionStore';
 import { haptics } from '../haptics';
 import { showError, showToast } from '../toasts';
 
+export const loadPrintQueueSheet = () => import('../../components/printing/PrintQueueSheet');
+
 /** Opens over whichever screen is in front. */
 export const openPrintQueueSheet = () =>
-  import('../../components/printing/PrintQueueSheet')
+  loadPrintQueueSheet()
     .then(({ PrintQueueSheet }) => ask((close) => <PrintQueueSheet onClose={close} />))
     .catch(showError);
 

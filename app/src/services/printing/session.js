@@ -13,7 +13,7 @@ import { dispatch, serverNow, setCanPrint } from '../till';
 import { showError } from '../toasts';
 import { isConnected, reachesPrinters, transport } from './device';
 import { loadRendering, warmUp } from './loadRendering';
-import { announceQueueEvent, announceStranded } from './notices';
+import { announceQueueEvent, announceStranded, loadPrintQueueSheet } from './notices';
 
 /** Stands for the system's print dialog where a receipt printer is chosen. */
 export const SYSTEM_DIALOG = 'system';
@@ -103,6 +103,8 @@ async function open(terminalId, isWanted) {
     queue.stop();
   }
   running = { terminalId, queue, spooler, refresh, close };
+  // It is needed most when offline, and a browser on plain HTTP cannot fetch it then.
+  loadPrintQueueSheet().catch(() => {});
   refresh();
 }
 
