@@ -3,13 +3,12 @@ import { startTill } from '../server/sync/testing/till.js';
 import { controlsOf } from './support/device.js';
 import { cartLine, orderCard, payExactCash, ringItem, startOrder } from './support/ordering.js';
 import { lock } from './support/signUp.js';
-import { offlineBanner } from './support/sync.js';
+import { cutConnection, offlineBanner, waitForInstall } from './support/sync.js';
 import { useStage } from './support/useStage.js';
 
 const stage = useStage();
 
 const storedOrders = async ({ owner, branch }) => (await owner.get(`/orders?branchId=${branch.id}`)).data;
-const installed = (till) => till.page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
 
 async function sellBurgerAndCola(till) {
   await startOrder(till);
@@ -25,8 +24,7 @@ test.each([
   const shop = await stage.createShop();
   const [till, second] = [await stage.openTill(shop), await stage.openTill(shop)];
   const reference = `${till.terminal.letter}-1`;
-  await installed(till);
-  await till.setOffline(true);
+  await cutConnection(till);
   await offlineBanner(till, 0).waitFor();
 
   await sellBurgerAndCola(till);
@@ -47,7 +45,7 @@ test.each([
 test('a morning that starts offline: the app opens, a cashier signs in and sells, and it uploads later', async () => {
   const shop = await stage.createShop();
   const till = await stage.openTill(shop);
-  await installed(till);
+  await waitForInstall(till);
   await till.page.close();
   await stage.server.stop();
 
@@ -109,8 +107,7 @@ test('when storage fails, the till says so and does not say "Paid"', async () =>
 test('a second tab says that the till is open elsewhere, and takes over with its queue', async () => {
   const shop = await stage.createShop();
   const till = await stage.openTill(shop);
-  await installed(till);
-  await till.setOffline(true);
+  await cutConnection(till);
   const second = controlsOf(await till.context.newPage(), 'en');
   await second.page.goto(stage.server.url);
   await second.text('sync.elsewhere').waitFor();

@@ -1,11 +1,11 @@
 import { controlsOf } from '../support/device.js';
 import { leaveEditor, ringItem, sendOrder, startOrder } from '../support/ordering.js';
-import { offlineBanner } from '../support/sync.js';
+import { cutConnection, offlineBanner } from '../support/sync.js';
 
 async function orderOffline(till) {
   const [tea, fries] = till.language === 'ar' ? ['شاي كرك', 'بطاطا مقلية'] : ['Karak tea', 'Fries'];
   await startOrder(till);
-  await till.setOffline(true);
+  await cutConnection(till);
   await ringItem(till, tea);
   await leaveEditor(till);
   await startOrder(till);

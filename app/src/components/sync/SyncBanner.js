@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.sm,
     minHeight: sizes.touch,
     paddingHorizontal: space.lg,
