@@ -69,10 +69,15 @@ const insertRow = (row) =>
 
 const insertCustomer = (customer) => insertRow({ ...customer, search: customerSearchKey(customer) });
 
+const findByPhone = (phone) => selectCustomers().where('phone', '=', phone).executeTakeFirst();
+
+export async function findByTypedPhone(typed, branchId) {
+  const phone = await phoneOrNull(typed, branchId);
+  return phone && findByPhone(phone);
+}
+
 /** The new customer, or else whoever has the phone number already. */
-const insertOrFind = async (customer) =>
-  (await insertCustomer(customer)) ??
-  selectCustomers().where('phone', '=', customer.phone).executeTakeFirst();
+const insertOrFind = async (customer) => (await insertCustomer(customer)) ?? findByPhone(customer.phone);
 
 export async function createCustomer({ id = randomUUID(), name, phone, email = null }) {
   const created = await insertCustomer({ id, name, phone, email });

@@ -44,7 +44,7 @@ export function routes(app) {
     described('List customers, or search by name, phone or email', {
       querystring: pageQuery.extend({ q: text(120).optional() }),
     }),
-    ({ query }) => searchCustomers(query),
+    ({ caller, query }) => searchCustomers(query, caller.branchId),
   );
 
   app.post(

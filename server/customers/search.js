@@ -1,11 +1,15 @@
-import { customerSearchWords } from '@cloud-pos/core/customers';
+import { customerSearchWords, looksLikePhone } from '@cloud-pos/core/customers';
 import { db } from '../db/index.js';
 import { fetchPage } from '../http/paging.js';
 import { holdsText } from '../records/search.js';
-import { CUSTOMER_COLUMNS } from './customers.js';
+import { CUSTOMER_COLUMNS, findByTypedPhone } from './customers.js';
 
 /** A page of customers in order of name. The search reads the index alone, and then only the page's rows. */
-export async function searchCustomers({ q = '', ...page }) {
+export async function searchCustomers({ q = '', ...page }, branchId) {
+  // A caller's whole number is the usual search, and has an index of its own.
+  const caller = looksLikePhone(q) && !page.cursor && (await findByTypedPhone(q, branchId));
+  if (caller) return { data: [caller], next: null };
+
   const listed = db().selectFrom('customers').select(['search', 'id']).where('search', 'is not', null);
   const matching = customerSearchWords(q).reduce(
     (query, word) => query.where(holdsText('search', word)),

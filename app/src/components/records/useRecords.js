@@ -28,8 +28,8 @@ export function useRecordPages(path, params, search = '', options = {}) {
   });
 }
 
-/** What was typed, once typing pauses. */
-export const useSearchText = (typed) => useDebounce(typed.trim(), SEARCH_PAUSE_MS)[0];
+/** What was typed: at once for a single key, and at the end of a burst such as a scan. */
+export const useSearchText = (typed) => useDebounce(typed.trim(), SEARCH_PAUSE_MS, { leading: true })[0];
 
 const rowsOf = ({ pages }) => pages.flatMap((page) => page.data);
 

@@ -70,6 +70,9 @@ const PromotionFields = ({ form, brandId, branches, isAdmin }) => {
   const { t } = useTranslation();
   const { nameOf } = useLanguage();
   const { control } = form;
+  const [itemIds, branchIds] = useWatch({ control, name: ['itemIds', 'branchIds'] });
+  // A limited promotion must not read as unlimited while its choices load, or once they are deleted.
+  const unless = (ids, text) => (ids?.length ? undefined : text);
   const { data: items = [] } = useAllRecords('/items', { brandId });
   return (
     <>
@@ -90,14 +93,17 @@ const PromotionFields = ({ form, brandId, branches, isAdmin }) => {
           control={control}
           name="itemIds"
           label={t('menu.promotions.items')}
-          placeholder={t('menu.promotions.everyItem')}
+          placeholder={unless(itemIds, t('menu.promotions.everyItem'))}
           options={items.map((item) => ({ value: item.id, label: nameOf(item) }))}
         />
         <MultiSelectField
           control={control}
           name="branchIds"
           label={t('menu.promotions.branches')}
-          placeholder={t(isAdmin ? 'menu.promotions.everyBranch' : 'menu.promotions.myBranches')}
+          placeholder={unless(
+            branchIds,
+            t(isAdmin ? 'menu.promotions.everyBranch' : 'menu.promotions.myBranches'),
+          )}
           options={branches.map(({ id, name }) => ({ value: id, label: name }))}
         />
       </FieldRow>
