@@ -70,6 +70,7 @@ export function loadConfig(env = process.env) {
     signupsPerHour: settings.SIGNUPS_PER_HOUR,
     trustedProxies: settings.TRUSTED_PROXIES,
     logLevel: settings.LOG_LEVEL,
+    erpTimeoutMs: 15_000,
     webRoot: fileURLToPath(new URL('../app/dist', import.meta.url)),
   };
 }

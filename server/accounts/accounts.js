@@ -90,12 +90,18 @@ export async function setPassword(password) {
   });
 }
 
-export async function changePassword({ currentPassword, newPassword }) {
-  const { id, passwordHash } = await currentAccount();
-  const isRight = () => passwordMatches(passwordHash, currentPassword);
-  if (!(await limitGuesses([guessLimit(10, 'password change', id)], isRight))) {
-    refuseField('currentPassword', 'password_wrong', 'The current password is wrong.');
+/** Returns the account, or refuses beside the field at `path`. */
+export async function requireOwnerPassword(password, path) {
+  const account = await currentAccount();
+  const isRight = () => passwordMatches(account.passwordHash, password);
+  if (!(await limitGuesses([guessLimit(10, 'password check', account.id)], isRight))) {
+    refuseField(path, 'password_wrong', 'The current password is wrong.');
   }
+  return account;
+}
+
+export async function changePassword({ currentPassword, newPassword }) {
+  await requireOwnerPassword(currentPassword, 'currentPassword');
   return setPassword(newPassword);
 }
 

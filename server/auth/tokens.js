@@ -21,12 +21,12 @@ const usage = (kind) => ({
 });
 
 /** Returns `{token, id}`. Only the id, a hash of the token, is stored. An API key states its own `role`. */
-export async function issueToken({ kind, staffId = null, terminalId = null, role = null }) {
+export async function issueToken({ kind, staffId = null, terminalId = null, role = null, readOnly = false }) {
   const token = `${kind}_${randomSecret()}`;
   const id = fingerprint(token);
   await db()
     .insertInto('tokens')
-    .values({ id, kind, staffId, terminalId, role, ...usage(kind) })
+    .values({ id, kind, staffId, terminalId, role, readOnly, ...usage(kind) })
     .execute();
   return { token, id };
 }
@@ -81,6 +81,7 @@ export async function resolveCaller(token) {
     accountId: found.accountId,
     plan: found.plan,
     role: found.role ?? found.staffRole,
+    readOnly: Boolean(found.readOnly),
     staffId: found.staffId,
     terminalId: found.terminalId,
     branchId: found.branchId,

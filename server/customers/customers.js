@@ -3,11 +3,11 @@ import { addressOnOrder, customerOnOrder, customerSearchKey } from '@cloud-pos/c
 import { parsePhone } from '@cloud-pos/core/phone';
 import { refuse, refuseField } from '@cloud-pos/core/refusal';
 import { db, lock, transaction } from '../db/index.js';
+import { isUniqueViolation } from '../db/outage.js';
 import { now } from '../runtime.js';
 import { findAddress, rememberAddress } from './addresses.js';
 
 export const CUSTOMER_COLUMNS = ['id', 'name', 'phone', 'email', 'createdAt'];
-const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 const MAX_PHONE_ON_ORDER = 32;
 
 const selectCustomers = () => db().selectFrom('customers').select(CUSTOMER_COLUMNS);
@@ -103,9 +103,7 @@ export const updateCustomer = (id, changes) =>
       .where('id', '=', stored.id)
       .returning(CUSTOMER_COLUMNS)
       .executeTakeFirst()
-      .catch((error) =>
-        UNIQUE_VIOLATIONS.includes(error.code) ? refusePhoneTaken() : Promise.reject(error),
-      );
+      .catch((error) => (isUniqueViolation(error) ? refusePhoneTaken() : Promise.reject(error)));
   });
 
 /** `{customer, address}` as an order carries them. */

@@ -7,3 +7,5 @@ const OUTAGE_MESSAGES =
 /** True where the database is at fault rather than the request, so that the same request may work later. */
 export const isDatabaseOutage = (error) =>
   OUTAGE_CODES.test(error?.code ?? '') || OUTAGE_MESSAGES.test(error?.message ?? '');
+
+export const isUniqueViolation = ({ code }) => code === '23505' || code === 'SQLITE_CONSTRAINT_UNIQUE';

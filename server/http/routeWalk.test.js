@@ -15,6 +15,7 @@ const PUBLIC_ROUTES = [
   'GET /openapi.json',
   'POST /auth/login',
   'POST /auth/signup',
+  'POST /hooks/{address}',
 ];
 // An approval is for an order that may still be in the till's queue, so its id cannot be checked.
 const UNCHECKED_IDS = ['POST /auth/approvals body.orderId'];

@@ -78,6 +78,7 @@ export const guardRoutes = (runtime) => (route) => {
       const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
       request.caller = await withRuntime(runtime, () => resolveCaller(token));
       enforce(rule, request.caller);
+      if (request.caller.readOnly && request.method !== 'GET') refuse('forbidden', 'This key is read-only.');
     };
     route.onRequest = [authorise, route.onRequest ?? []].flat();
   }

@@ -4,7 +4,16 @@ import { foldForSearch } from '@cloud-pos/core/text';
 import { db } from '../db/index.js';
 
 const ROWS_PER_STATEMENT = 200;
-const CHANGING_COLUMNS = ['type', 'status', 'discarded', 'customerId', 'search', 'liveUntil', 'document'];
+const CHANGING_COLUMNS = [
+  'type',
+  'status',
+  'discarded',
+  'customerId',
+  'search',
+  'liveUntil',
+  'settlements',
+  'document',
+];
 
 export const orderOf = (row) => JSON.parse(row.document);
 
@@ -28,6 +37,7 @@ const rowOf = (order, requestHash = null) => ({
   search: searchTextOf(order),
   createdAt: order.createdAt,
   liveUntil: liveUntilMs(order),
+  settlements: order.paidAt === null ? 0 : 1 + order.refunds.filter(({ kind }) => kind === 'sale').length,
   document: JSON.stringify(order),
 });
 

@@ -17,7 +17,7 @@ async function changeInThousandths(stockItemId, { kind, qty, onHand }) {
 }
 
 /** Records a delivery, waste or a count, once per `entry.id`. */
-export function enterStock(item, entry, { staffId, requestHash }) {
+export function enterStock(item, entry, { staffId, requestHash, syncedToErp }) {
   const { id = randomUUID(), kind, note = null } = entry;
   return inBranch(item.branchId, async (work) => {
     const earlier = await db()
@@ -28,7 +28,7 @@ export function enterStock(item, entry, { staffId, requestHash }) {
     if (earlier) return requireSameRequest(earlier.requestHash, requestHash);
     const qty = fromThousandths(await changeInThousandths(item.id, entry));
     await recordMovements(work, [
-      { id, stockItemId: item.id, kind, qty, note, staffId, requestHash, createdAt: now() },
+      { id, stockItemId: item.id, kind, qty, note, staffId, requestHash, syncedToErp, createdAt: now() },
     ]);
   });
 }

@@ -58,7 +58,13 @@ export function routes(app) {
     async (request) => {
       const { caller, params, body } = request;
       const item = await getRecord(stockItems, caller, params.id);
-      await enterStock(item, body, { staffId: caller.staffId, requestHash: requestHashOf(request) });
+      // An entry made with an API key came from the ERP, which must not be told of it as news.
+      const syncedToErp = caller.kind === 'apiKey';
+      await enterStock(item, body, {
+        staffId: caller.staffId,
+        requestHash: requestHashOf(request),
+        syncedToErp,
+      });
       return getRecord(stockItems, caller, item.id);
     },
   );

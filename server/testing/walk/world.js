@@ -20,6 +20,8 @@ async function createAccountRecords(shop) {
     taxRateId: shop.taxRate.id,
     staffId: shop.kitchen.id,
     imageId: (await owner.post('/images', form)).id,
+    webhookId: (await owner.post('/webhooks', { name: 'Platform', source: 'aggregator' })).id,
+    apiKeyId: (await owner.post('/api-keys', { name: 'ERP', access: 'read', password: shop.password })).id,
     customerId: customer.id,
     addressId: (await owner.post(`/customers/${customer.id}/addresses`, { line: 'Street 1' })).id,
   };

@@ -4,6 +4,7 @@ export default {
   empty: { open: 'لا شيء يحتاج إلى مراجعة', resolved: 'لم تتم تسوية شيء بعد' },
   emptyHint: 'تظهر هنا التعديلات المرفوضة والمدفوعات التي تحتاج إلى مدير.',
   reason: {
+    cancelled_outside: 'ألغته المنصة',
     overpaid: 'دُفع مرتين',
     paid_after_void: 'دُفع بعد إلغائه',
     payment_unconfirmed: 'دفعة بطاقة غير مؤكدة',
@@ -19,6 +20,7 @@ export default {
     changes_missing: 'تعديلات مفقودة',
   },
   explain: {
+    cancelled_outside: 'ألغت {{name}} هذا الطلب بعد تسليمه أو دفعه هنا. استرجعه أو ألغه إن لزم.',
     overpaid: 'دُفع للطلب {{amount}} فوق إجماليه. أعد المبلغ إلى العميل.',
     paid_after_void: 'استُلم {{amount}} لطلب كان قد أُلغي. أعد المبلغ إلى العميل.',
     payment_unconfirmed: 'لم تؤكد بوابة الدفع إن كانت قد خصمت {{amount}}.',

@@ -4,6 +4,7 @@ export default {
   empty: { open: 'Nothing needs review', resolved: 'Nothing has been settled yet' },
   emptyHint: 'Refused changes, and payments that need a manager, are listed here.',
   reason: {
+    cancelled_outside: 'Cancelled by the platform',
     overpaid: 'Paid twice',
     paid_after_void: 'Paid after it was voided',
     payment_unconfirmed: 'Card payment not confirmed',
@@ -19,6 +20,8 @@ export default {
     changes_missing: 'Changes are missing',
   },
   explain: {
+    cancelled_outside:
+      '{{name}} cancelled this order after it was handed over or paid here. Refund or void it if that is right.',
     overpaid: 'The order received {{amount}} more than its total. Give it back to the guest.',
     paid_after_void: '{{amount}} was taken for an order that had been voided. Give it back to the guest.',
     payment_unconfirmed: 'The gateway has not said whether it charged {{amount}}.',

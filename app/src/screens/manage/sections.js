@@ -49,7 +49,7 @@ export const SECTIONS_BY_TAB = {
     ofAccount('taxes', 'calculator', 'taxes.edit', TaxList),
     ofAccount('account', 'person-circle', 'menu.view', AccountPanel),
   ],
-  integrations: [ofBranch('integrations', 'git-network', 'integrations.manage', IntegrationSettings)],
+  integrations: [ofAccount('integrations', 'git-network', 'integrations.manage', IntegrationSettings)],
   journal: [ofBranch('journal', 'book', 'accounting.export', DailyJournal)],
   audit: [ofBranch('audit', 'shield-checkmark', 'audit.view', AuditTrail)],
 };
