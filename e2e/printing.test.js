@@ -179,16 +179,21 @@ test('with the server down the till prints its tickets, and offers the receipt p
 });
 
 test('offline with no printer, staff are told that the kitchen has not got the order', async () => {
-  const till = await stage.openTill(await stage.createShop(), { serviceWorkers: 'block' });
+  const shop = await stage.createShop();
+  const till = await stage.openTill(shop);
   await startOrder(till);
-  await till.page.waitForLoadState('networkidle');
+  await till.page.waitForFunction(() => navigator.serviceWorker.controller);
   await till.setOffline(true);
   await ringItem(till, 'Burger');
   await sendOrder(till);
   await mark(till).click();
   await till.text('printing.stranded.offline').waitFor();
-  await till.setOffline(false);
+  await till.button('printing.stranded.withDialog').click();
   await till.text('printing.allSettled').waitFor();
+  await till.setOffline(false);
+  const printedAt = async () =>
+    (await shop.owner.get(`/orders?branchId=${shop.branch.id}`)).data[0]?.tickets[0]?.printedAt;
+  await expect.poll(printedAt).toBeTypeOf('number');
 });
 
 test('a locked till prints for a browser with no bridge, and for the API', async () => {

@@ -28,6 +28,9 @@
       margin: 4px 0 8px;
       color: #d1d5db;
     }
+    section p {
+      font-size: 13px;
+    }
     select {
       width: 100%;
       min-height: 44px;

@@ -2,15 +2,17 @@ import i18next from 'i18next';
 import { ask } from '../../stores/overlayStore';
 import { useSession } from '../../stores/sessionStore';
 import { haptics } from '../haptics';
-import { showError, showToast } from '../toasts';
+import { hideToast, showError, showToast } from '../toasts';
 
 export const loadPrintQueueSheet = () => import('../../components/printing/PrintQueueSheet');
 
 /** Opens over whichever screen is in front. */
-export const openPrintQueueSheet = () =>
+export function openPrintQueueSheet() {
+  hideToast();
   loadPrintQueueSheet()
     .then(({ PrintQueueSheet }) => ask((close) => <PrintQueueSheet onClose={close} />))
     .catch(showError);
+}
 
 export const printerName = (printer) => printer?.name ?? i18next.t('printing.removedPrinter');
 

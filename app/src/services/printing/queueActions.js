@@ -1,5 +1,6 @@
 import { showError } from '../toasts';
 import { printWithDialog } from './index';
+import { loadRendering } from './loadRendering';
 import { printSession, receiptPrinter } from './session';
 
 const idsOf = (jobs) => jobs.map((job) => job.id);
@@ -16,10 +17,15 @@ export async function printStranded(tickets) {
   const { spooler } = printSession();
   const printer = receiptPrinter();
   try {
+    // First, so that a failure here leaves the tickets on the list.
+    await loadRendering();
     const documents = [];
     for (const ticket of tickets)
       documents.push(...(await spooler.settleStranded(ticket, { printer, claimFirst: true })));
-    if (!printer) await printWithDialog(documents);
+    if (printer) return;
+    await printWithDialog(documents);
+    // Otherwise a till with a printer would claim them and print them again.
+    for (const document of documents) spooler.notePrinted({ document });
   } catch (error) {
     showError(error);
   }
