@@ -54,6 +54,11 @@ test('a keyboard-style scanner rings an item whatever has the focus, and presses
   await cartLine(till, 'Water').getByText('0.500').waitFor();
   await cartLine(till, 'Cola').getByText('0.750').waitFor();
   expect(await till.field('editor.search').inputValue()).toBe('');
+
+  await till.button('editor.scan.title').click();
+  await till.text('editor.scan.noCamera').waitFor();
+  await scan(WATER_UPC);
+  await cartLine(till, 'Water').getByText('0.750').waitFor();
 });
 
 test('the camera reads a barcode once, with nothing fetched from outside', async () => {
@@ -105,6 +110,8 @@ test('a card shows low stock as it falls, and a photo once it has one', async ()
     payments: [{ amount: 6000 }],
   });
   await itemCard(till, 'Burger').getByText('3 left').waitFor();
+  await shop.owner.patch(`/items/${shop.items.burger.id}`, { stockQtyPerUnit: '0.4' });
+  await itemCard(till, 'Burger').getByText('7 left').waitFor();
 
   const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'brown' } })
     .png()

@@ -8,6 +8,7 @@ import { useTill } from '../../stores/tillStore';
 import { colors } from '../../styles/tokens';
 import { Cart } from './cart/Cart';
 import { SummaryBar } from './cart/SummaryBar';
+import { ringBarcode } from './editorActions';
 import { createEditorSession, EditorContext, useEditor, useEditorState } from './editorSession';
 import { MenuPane } from './menu/MenuPane';
 import { ScannerInput } from './scan/ScannerInput';
@@ -63,7 +64,7 @@ const OrderEditor = ({ navigation, route: { params = NO_PARAMS } }) => {
         <TapShield />
       </View>
       {isWide ? <EditorSheets /> : <PortraitSheets />}
-      <ScannerInput />
+      <ScannerInput onScan={(barcode) => ringBarcode(editor, barcode)} />
       <OrderFollower />
     </EditorContext>
   );

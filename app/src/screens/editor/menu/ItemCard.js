@@ -1,3 +1,4 @@
+import { planHas } from '@cloud-pos/core/access';
 import { formatAmount, sum } from '@cloud-pos/core/money';
 import { wantedQty } from '@cloud-pos/core/orders/model';
 import { Image } from 'expo-image';
@@ -6,6 +7,7 @@ import { createContext, memo, useContext, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Icon, Text } from '../../../components';
 import { assetUrl } from '../../../services/api';
+import { useSession } from '../../../stores/sessionStore';
 import { grounds } from '../../../styles/palette';
 import { radius, space, tones } from '../../../styles/tokens';
 import { pickItem } from '../editorActions';
@@ -13,12 +15,16 @@ import { useEditedOrder, useEditor } from '../editorSession';
 
 const CardContext = createContext(null);
 
-function stockNote(isSoldOut, onHand) {
+const thousandths = (stockQty) => Math.round(stockQty * 1000);
+
+/** Stock is counted in kilos or pieces, and a waiter needs portions. */
+function stockNote(item, isSoldOut, onHand) {
   if (isSoldOut) return i18next.t('editor.soldOut.badge');
-  if (onHand === undefined) return null;
-  return Number(onHand) > 0
-    ? i18next.t('editor.stockLeft', { left: Number(onHand) })
-    : i18next.t('editor.noStock');
+  const perPortion = thousandths(item.stockQtyPerUnit ?? 1);
+  if (onHand === undefined || perPortion === 0 || !planHas(useSession.getState().account.plan, 'inventory'))
+    return null;
+  const left = Math.floor(thousandths(onHand) / perPortion);
+  return left > 0 ? i18next.t('editor.stockLeft', { left }) : i18next.t('editor.noStock');
 }
 
 const Picture = memo(({ imageUrl, icon, tone, compact, isSoldOut }) => {
@@ -48,7 +54,7 @@ const Face = () => {
     onHand: till.lowStock[item.stockItemId],
     currency: till.menu?.branch.currency,
   }));
-  const note = stockNote(isSoldOut, onHand);
+  const note = stockNote(item, isSoldOut, onHand);
   return (
     <>
       <Picture imageUrl={item.imageUrl} icon={icon} tone={tone} compact={compact} isSoldOut={isSoldOut} />

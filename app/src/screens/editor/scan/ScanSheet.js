@@ -9,6 +9,7 @@ import { haptics } from '../../../services/haptics';
 import { useTill } from '../../../stores/tillStore';
 import { pickItem } from '../editorActions';
 import { useEditor } from '../editorSession';
+import { ScannerInput } from './ScannerInput';
 
 const CameraScanner = lazyScreen(() => import('./CameraScanner'));
 
@@ -66,6 +67,7 @@ export const ScanSheet = ({ onClose }) => {
       </Field>
       <View>
         <CameraScanner onScan={lookUp} />
+        <ScannerInput onScan={lookUp} />
       </View>
     </Sheet>
   );

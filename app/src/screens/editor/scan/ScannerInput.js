@@ -1,19 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { useOverlays } from '../../../stores/overlayStore';
-import { ringBarcode } from '../editorActions';
-import { useEditor } from '../editorSession';
+import { LayerContext, ScreenFocusContext, topLayerId, useOverlays } from '../../../stores/overlayStore';
 
 const REFOCUS_EVERY_MS = 400;
 
 /** A tablet gives a keyboard-style scanner's keys only to a field, so an unseen one takes the focus when it is free. */
-export const ScannerInput = () => {
-  const editor = useEditor();
+export const ScannerInput = ({ onScan }) => {
   const input = useRef(null);
-  const isFocused = useIsFocused();
-  const isCovered = useOverlays((overlays) => overlays.layers.length > 0);
-  const listens = isFocused && !isCovered;
+  const isFocused = useContext(ScreenFocusContext);
+  const layerId = useContext(LayerContext);
+  const listens = useOverlays(topLayerId) === layerId && isFocused;
 
   useEffect(() => {
     if (!listens) return undefined;
@@ -25,7 +21,7 @@ export const ScannerInput = () => {
 
   const submit = ({ nativeEvent: { text } }) => {
     input.current?.clear();
-    if (text.trim()) ringBarcode(editor, text);
+    if (text.trim()) onScan(text);
   };
   if (!listens) return null;
   return (
