@@ -27,7 +27,5 @@ export default {
     core: SUBPATH_PACKAGE,
     sync: SUBPATH_PACKAGE,
     printing: SUBPATH_PACKAGE,
-    // knip expects it beside userInterfaceStyle, which only iOS takes from that setting here.
-    app: { ignoreDependencies: ['expo-system-ui'] },
   },
 };

@@ -1,12 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from './src/components/Overlays';
+import { EmptyState } from './src/components/States';
 import { useLanguage } from './src/hooks/useLanguage';
-import { startLanguage } from './src/locales';
+import { resumeLanguage, startLanguage } from './src/locales';
 import { AppRoot } from './src/navigation/AppRoot';
 import { queryClient } from './src/services/queryClient';
 import { restoreSession } from './src/stores/sessionStore';
@@ -24,21 +26,39 @@ const DirectedApp = () => {
   );
 };
 
+/** Starting afresh would write over the stored pairing, and strand its queue. */
+const Unreadable = ({ onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('sync.unreadable')}
+      message={t('sync.unreadableAdvice')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+};
+
 const App = () => {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const [restored, setRestored] = useState(false);
+  const [stage, setStage] = useState('starting');
   useEffect(() => {
-    restoreSession()
-      .then(startLanguage)
-      .then(() => setRestored(true));
-  }, []);
+    if (stage !== 'starting') return;
+    startLanguage()
+      .then(restoreSession)
+      .then(resumeLanguage)
+      .then(
+        () => setStage('ready'),
+        () => setStage('unreadable'),
+      );
+  }, [stage]);
 
-  if (!restored || !(fontsLoaded || fontError)) return null;
+  if (stage === 'starting' || !(fontsLoaded || fontError)) return null;
   return (
     <SafeAreaProvider>
       <ThemeProvider theme={paperTheme}>
         <QueryClientProvider client={queryClient}>
-          <DirectedApp />
+          {stage === 'ready' ? <DirectedApp /> : <Unreadable onRetry={() => setStage('starting')} />}
         </QueryClientProvider>
       </ThemeProvider>
     </SafeAreaProvider>

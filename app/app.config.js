@@ -36,7 +36,6 @@ module.exports = {
   version,
   platforms: ['android', 'ios', 'web'],
   orientation: 'default',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { en: { ios: reasonsIn('en') }, ar: { ios: reasonsIn('ar') } },
   android: {
@@ -61,6 +60,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    userInterfaceStyle: 'light',
     infoPlist: {
       ...reasonsIn('en'),
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },

@@ -7,7 +7,10 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   transform: { '\\.ttf$': '<rootDir>/__tests__/support/fileAsPath.js' },
   transformIgnorePatterns: [
-    uncompiledPackages.replace('(?!(', '(?!(@shopify|@noble|uuid|fontkit|restructure|'),
+    uncompiledPackages.replace(
+      '(?!(',
+      '(?!(@shopify|@noble|uuid|fontkit|restructure|unicode-|dfa|brotli|fflate|',
+    ),
     ...neverCompiled,
   ],
   // Node has no XMLHttpRequest, so requests to the real server go through axios's Node build.

@@ -90,6 +90,22 @@ test('unpairing waits for the queue, and then frees the seat', async () => {
   await expect.poll(terminalIds).toEqual([shop.terminal.id]);
 });
 
+test('storage that cannot be read is reported, and the pairing is not written over', async () => {
+  const till = await stage.openTill(await stage.createShop());
+  await till.button('board.newOrder').waitFor();
+  await till.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = () => {
+      Storage.prototype.getItem = getItem;
+      throw new Error('The disk is busy.');
+    };
+  });
+  await till.page.reload();
+  await till.text('sync.unreadable').waitFor();
+  await till.button('common.retry').click();
+  await till.button('board.newOrder').waitFor();
+});
+
 test('a screen that crashes offers a way back, and the open order is still there', async () => {
   const shop = await stage.createShop();
   const till = await stage.openTill(shop);

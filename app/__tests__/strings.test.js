@@ -6,8 +6,8 @@ import { calledName, matches, nodesIn, textsOf } from './support/sourceScan';
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLURAL_FORMS = { en: ['one', 'other'], ar: ['zero', 'one', 'two', 'few', 'many', 'other'] };
 const CODE_ARGUMENT = { refuse: 0, refuseWith: 0, Refusal: 0, refuseField: 1, blame: 1 };
-// These refuse the operator at a terminal prompt, and never answer the app.
-const COMMAND_LINE_ONLY = /^server\/(cli|backup|db|demo|config\.js)/;
+// These refuse the operator at a prompt, or a plain request for the WebSocket, and never the app.
+const NEVER_IN_THE_APP = /^server\/(cli|backup|db|demo|changes\/routes|config\.js)/;
 
 const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -97,7 +97,7 @@ test('every refusal and every message of a schema has a translation', () => {
       : [];
   };
   const untranslated = [...appNodes, ...ruleNodes]
-    .filter(({ file }) => !COMMAND_LINE_ONLY.test(file))
+    .filter(({ file }) => !NEVER_IN_THE_APP.test(file))
     .flatMap((found) => codesOf(found).map((code) => ({ code, file: found.file })))
     .filter(
       ({ code }) =>

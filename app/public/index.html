@@ -15,7 +15,8 @@
       html,
       body,
       #root {
-        height: 100%;
+        /* The stack navigator pins the body's height on touch screens, and leaves it pinned when it closes. */
+        height: 100% !important;
       }
       body {
         overflow: hidden;

@@ -54,12 +54,24 @@ export default [
     },
   },
   {
+    name: 'staff-menu',
+    role: 'cashier',
+    async show(till) {
+      await till.button('Cashier').click();
+      await till.button('auth.lock').waitFor();
+    },
+  },
+  {
     name: 'owner-options',
     role: 'cashier',
     async show(till) {
       await lock(till, 'Cashier');
       await till.button('auth.owner.title').click();
-      await till.field('auth.owner.newPin').waitFor();
+      await till.field('auth.email').fill('nobody@example.com');
+      await till.field('auth.password').fill('not the password');
+      await till.field('auth.owner.newPin').fill('2468');
+      await till.button('common.save').click();
+      await till.text('errors.login_wrong').waitFor();
     },
   },
 ];

@@ -14,10 +14,8 @@ function reportMissing(_languages, _namespace, key, _fallback, _isUpdate, { defa
 }
 
 export async function startLanguage() {
-  const chosen = useSession.getState().language;
-  const language = chosen ?? (getLocales()[0].languageCode === 'ar' ? 'ar' : 'en');
   await i18next.use(initReactI18next).init({
-    lng: language,
+    lng: getLocales()[0].languageCode === 'ar' ? 'ar' : 'en',
     fallbackLng: 'en',
     resources: { en: { translation: mergeAreas(en) }, ar: { translation: mergeAreas(ar) } },
     interpolation: { escapeValue: false },
@@ -26,6 +24,13 @@ export async function startLanguage() {
     missingKeyHandler: reportMissing,
     react: { useSuspense: false },
   });
+}
+
+/** Once the session is restored: its language, or on a first launch the device's. */
+export async function resumeLanguage() {
+  const chosen = useSession.getState().language;
+  const language = chosen ?? i18next.language;
+  await i18next.changeLanguage(language);
   if (!chosen) await saveSession({ language });
   // Only a first launch may reload, so a device that refuses the direction cannot loop.
   await applyDirection({ language, isRtl: language === 'ar', mayReload: !chosen });

@@ -15,7 +15,6 @@ export default {
   continue: 'متابعة',
   all: 'الكل',
   none: 'بدون',
-  more: 'المزيد',
   name: 'الاسم',
   nameAr: 'الاسم بالعربية',
   total: 'الإجمالي',

@@ -15,7 +15,6 @@ export default {
   continue: 'Continue',
   all: 'All',
   none: 'None',
-  more: 'More',
   name: 'Name',
   nameAr: 'Name in Arabic',
   total: 'Total',
