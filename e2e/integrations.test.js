@@ -36,7 +36,7 @@ test('acceptance 10: a webhook delivered twice makes one order, on the board, in
   expect((await shop.owner.get(`/orders?branchId=${shop.branch.id}`)).data).toHaveLength(1);
   await orderCard(till, 'Delivery platform').waitFor();
   await till.tab('common.tab.Deliveries').click();
-  await till.text(/Street 12, Building 7/).waitFor();
+  await till.text('Salmiya, Street 12, Building 7').waitFor();
   await till.tab('common.tab.Kitchen').click();
   await till.text('2 Burger').waitFor();
 
