@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { issueToken } from '../../auth/tokens.js';
+import { commands as cashCommands } from '../../cash/commands.js';
 import { transaction } from '../../db/index.js';
 import { addReviews } from '../../review/reviews.js';
 import { createRestaurant } from '../restaurant.js';
@@ -42,12 +43,16 @@ async function createBranchRecords(server, shop, terminal) {
   const order = await till.post(`/orders/${orderId}/send`, {});
   const toReview = () => transaction(() => addReviews(branchId, [{ reason: 'price_changed', orderId }]));
   await server.run(toReview, shop.accountId);
+  const opening = { data: { id: randomUUID(), openingFloat: 0 }, at: server.clock.now() };
+  const drawer = { branchId, terminalId: terminal.id, staffId: till.id };
+  await server.run(() => cashCommands['cashSession.open'].apply(opening, drawer), shop.accountId);
 
   return {
     branchId,
     terminalId: terminal.id,
     orderId,
     paymentId,
+    cashSessionId: opening.data.id,
     lineId: order.lines[0].id,
     tenderId: order.refunds[0].tenders[0].id,
     ticketId: order.tickets[0].id,
