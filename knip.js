@@ -21,6 +21,7 @@ export default {
         'bench/suites/*.js',
         'bench/support/timeRendering.js',
         'simulation/worker.js',
+        'server/reports/worker.js',
       ],
       ignoreDependencies: ['patch-package'],
     },
