@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { postgresProgram, startPostgres } from '../scripts/lib/postgres.js';
 import { startServer } from '../scripts/lib/server.js';
@@ -119,6 +120,31 @@ test('two processes serve one branch, and either can be stopped or killed under 
   for (const till of tills)
     await till.until(({ orders, waitingCount }) => !waitingCount && acknowledged.every((id) => orders[id]));
   await expectWholeBooks(shop, acknowledged);
+});
+
+test('a process that freezes inside a sale does not keep the branch from the others', async () => {
+  const databaseUrl = await postgres.createDatabase();
+  const frozen = await startProcess({ databaseUrl });
+  const other = await startProcess({ databaseUrl, env: { SECRET_KEY: frozen.env.SECRET_KEY } });
+  const shop = await createRestaurant(frozen);
+  const blocker = new pg.Client(databaseUrl);
+  await blocker.connect();
+  onTestFinished(() => blocker.end());
+
+  // The sale takes the branch's lock, and then waits here for the table of orders.
+  await blocker.query('begin; lock table orders in exclusive mode');
+  const stuck = shop.owner.post('/orders', saleOf(shop)).catch((error) => error);
+  await expect
+    .poll(async () => (await blocker.query('select 1 from pg_locks where not granted')).rowCount)
+    .toBe(1);
+  process.kill(frozen.pid, 'SIGSTOP');
+  await blocker.query('commit');
+  const { id } = await other.client(shop.owner.token).post('/orders', saleOf(shop));
+  process.kill(frozen.pid, 'SIGCONT');
+
+  expect(await stuck).toMatchObject({ status: 503 });
+  await expectWholeBooks(shop, [id]);
+  expect(await listOrders(shop)).toHaveLength(1);
 });
 
 test('a database outage gives 503s, and the server and its tills recover by themselves', async () => {

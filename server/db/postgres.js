@@ -53,6 +53,9 @@ export function postgresDialect({ databaseUrl, databasePoolSize }) {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A machine that freezes or loses power inside a sale would otherwise keep its branch locked for hours.
+    onConnect: (client) => client.query("set idle_in_transaction_session_timeout = '20s'"),
   });
   // A dropped connection fails its own query and is replaced. Unheard, it would also end the process.
   pool.on('error', () => {});

@@ -73,9 +73,9 @@ export function createEngine(options) {
     serverNow,
     isOnline,
     onStored(stored) {
+      exchange.run();
       onChange();
       stored.forEach((entry) => tell(options.onStored, entry));
-      exchange.run();
     },
   });
 

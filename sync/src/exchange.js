@@ -4,6 +4,7 @@ import { createBackoff } from './backoff.js';
 const BATCH_COMMANDS = 250;
 const BATCH_CHARS = 400_000;
 const HELD_BACK_WAIT_MS = 1000;
+const SOCKET_GRACE_MS = 500;
 const REFRESH_MS = 5 * 60_000;
 // A slower answer says too little about the server's clock to replace what is known.
 const TRUSTED_ROUND_TRIP_MS = 2000;
@@ -39,6 +40,7 @@ export function createExchange({
   let stopped = false;
   let retryTimer = null;
   let refreshTimer = null;
+  let socketTimer = null;
   let waiters = [];
 
   const sentSeq = () => Math.max(uploadedSeq, replica.facts().appliedSeq);
@@ -98,7 +100,17 @@ export function createExchange({
     heldBack = answer.appliedSeq < answer.receivedSeq && answer.receivedSeq >= queue.lastSeq();
     uploadedSeq = heldBack ? commands.at(-1).seq - 1 : answer.receivedSeq;
     if (status.released) replica.acknowledge(answer.appliedSeq);
-    else if (replica.facts().appliedSeq < answer.appliedSeq) needsPull = true;
+    else expectOnSocket(answer.appliedSeq);
+  }
+
+  /** The socket usually brings an upload's result, and pulling at once would download it twice. */
+  function expectOnSocket(seq) {
+    if (replica.facts().appliedSeq >= seq) return;
+    socketTimer ??= clock.setTimeout(() => {
+      socketTimer = null;
+      if (replica.facts().appliedSeq < seq) check();
+      else expectOnSocket(uploadedSeq);
+    }, SOCKET_GRACE_MS);
   }
 
   function nextTask() {
@@ -112,7 +124,10 @@ export function createExchange({
   function settleWaiters(isFailure) {
     const done = isFailure ? waiters : waiters.filter(({ seq }) => seq <= replica.facts().appliedSeq);
     waiters = waiters.filter((waiter) => !done.includes(waiter));
-    for (const { resolve, reject } of done) (isFailure ? () => reject(offline()) : resolve)();
+    for (const { resolve, reject } of done) {
+      if (isFailure) reject(offline());
+      else resolve();
+    }
   }
 
   function retryLater(waitMs) {
@@ -209,8 +224,7 @@ export function createExchange({
 
     stop() {
       stopped = true;
-      clock.clearTimeout(retryTimer);
-      clock.clearTimeout(refreshTimer);
+      for (const timer of [retryTimer, refreshTimer, socketTimer]) clock.clearTimeout(timer);
       settleWaiters(true);
     },
   };
