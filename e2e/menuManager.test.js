@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import {
+  askToDelete,
   choose,
   deleteRecord,
   fillIn,
@@ -113,8 +114,7 @@ test('editing keeps what the form does not show, and deleting asks first and exp
 
   await till.button('manage.section.categories').click();
   await recordCard(till, 'Mains').click();
-  await till.button('common.delete').click();
-  await till.button('common.delete').nth(1).click();
+  await askToDelete(till);
   await till.text('errors.in_use').waitFor();
 });
 

@@ -32,8 +32,13 @@ export async function saveForm(device) {
 }
 
 /** Presses Delete in the open form, and answers the question. */
-export async function deleteRecord(device, label = 'common.delete') {
+export async function askToDelete(device, label = 'common.delete') {
   await device.button(label).click();
-  await device.button(label).nth(1).click();
-  await device.button('common.save').waitFor({ state: 'hidden' });
+  const question = device.page.getByRole('dialog').filter({ hasNotText: device.t('common.save') });
+  await question.getByRole('button', { name: device.t(label), exact: true }).click();
+}
+
+export async function deleteRecord(device, label) {
+  await askToDelete(device, label);
+  await device.text('common.save').waitFor({ state: 'hidden' });
 }

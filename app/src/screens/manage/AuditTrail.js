@@ -13,6 +13,12 @@ const ICONS = {
   promotion: 'pricetag-outline',
 };
 
+// A manager's word on card money that the gateway left unsettled.
+const SETTLEMENTS = {
+  'payment.settle': ({ wasCharged }) => (wasCharged ? 'cardCharged' : 'cardNotCharged'),
+  'refund.settle': ({ action }) => (action === 'cash' ? 'refundInCash' : 'refundRetried'),
+};
+
 const leftToRight = (text) => text && `\u2066${text}\u2069`;
 
 export const AuditTrail = ({ branchId }) => {
@@ -21,7 +27,11 @@ export const AuditTrail = ({ branchId }) => {
 
   const row = ({ action, orderId, staffName, approverName, createdAt, detail }) => ({
     icon: ICONS[action] ?? 'shield-checkmark-outline',
-    title: joinParts([t(`manage.audit.action.${action}`), leftToRight(detail.orderLabel), detail.name]),
+    title: joinParts([
+      t(`manage.audit.action.${SETTLEMENTS[action]?.(detail) ?? action}`),
+      leftToRight(detail.orderLabel),
+      detail.name,
+    ]),
     detail: joinParts([formatDateTime(createdAt), detail.reason]),
     badges: [
       staffName && { label: t('manage.audit.by', { name: staffName }) },
