@@ -16,7 +16,7 @@ const ICONS = {
 // A manager's word on card money that the gateway left unsettled.
 const SETTLEMENTS = {
   'payment.settle': ({ wasCharged }) => (wasCharged ? 'cardCharged' : 'cardNotCharged'),
-  'refund.settle': ({ action }) => (action === 'cash' ? 'refundInCash' : 'refundRetried'),
+  'refund.settle': ({ action }) => `cardRefund.${action}`,
 };
 
 const leftToRight = (text) => text && `\u2066${text}\u2069`;
