@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { completeSteps, lock, ONBOARDING, signInAsOwner, signUp } from './support/signUp.js';
+import { completeSteps, lock, ONBOARDING, pick, signInAsOwner, signUp } from './support/signUp.js';
 import { useStage } from './support/useStage.js';
 
 const stage = useStage();
@@ -13,8 +13,7 @@ async function ownerClient(credentials) {
 
 async function pairWithSalmiya(device, shop) {
   await signInAsOwner(device, shop);
-  await device.button('auth.pair.branch').click();
-  await device.role('radio', /Salmiya/).click();
+  await pick(device, 'auth.pair.branch', /Salmiya/);
   await device.field('auth.pair.name').fill('Second till');
   await device.button('auth.pair.submit').click();
 }

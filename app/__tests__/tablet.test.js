@@ -18,7 +18,7 @@ beforeEach(async () => {
   await tablet.type('Email', shop.email);
   await tablet.type('Password', shop.password);
   await tablet.press('Sign in');
-  await tablet.press('Branch');
+  await tablet.press(/^Branch/);
   await tablet.press(/Salmiya/, 'radio');
   await tablet.press('Pair');
 });

@@ -1,4 +1,4 @@
-import { completeSteps, lock, ONBOARDING, signInAsOwner, signUp } from '../support/signUp.js';
+import { completeSteps, lock, ONBOARDING, pick, signInAsOwner, signUp } from '../support/signUp.js';
 
 const STEPS = Object.keys(ONBOARDING);
 
@@ -30,8 +30,7 @@ export default [
     async show(device, stage) {
       const shop = await stage.createShop({ plan: 'starter' });
       await signInAsOwner(device, shop);
-      await device.button('auth.pair.branch').click();
-      await device.role('radio', /Salmiya/).click();
+      await pick(device, 'auth.pair.branch', /Salmiya/);
       await device.button('auth.pair.submit').click();
       await device.heading('auth.limit.title').waitFor();
     },

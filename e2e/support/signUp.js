@@ -6,6 +6,11 @@ export async function signInAsOwner(device, { email, password }) {
   await device.button('auth.signIn').click();
 }
 
+export async function pick(device, labelKey, option) {
+  await device.button(`${device.t(labelKey)}: ${device.t('common.choose')}`).click();
+  await device.role('radio', option).click();
+}
+
 export async function lock(till, staffName) {
   await till.button(staffName).click();
   await till.button('auth.lock').click();
@@ -28,9 +33,7 @@ export const ONBOARDING = {
   brand: (device) => device.field('common.nameAr').fill('مشويات الزاوية'),
   async branch(device) {
     await device.field('onboarding.branchName').fill('Salmiya');
-    await device.button('onboarding.currency').click();
-    await device.field('common.search').fill('kwd');
-    await device.role('radio', 'KWD').click();
+    await pick(device, 'onboarding.currency', /^KWD/);
   },
   taxRate: (device) => device.field('onboarding.taxPercent').fill('5'),
   async ownerPin(device) {

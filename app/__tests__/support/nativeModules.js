@@ -70,6 +70,7 @@ export function installNativeModules(tablet) {
   jest.doMock('expo-asset', () => ({
     Asset: { fromModule: (file) => ({ downloadAsync: async () => ({ localUri: file }) }) },
   }));
+  jest.doMock('expo-constants', () => ({ expoConfig: require('../../package.json') }));
   jest.doMock('expo-font', () => ({ useFonts: () => [true] }));
   jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
   jest.doMock('expo-audio', () => ({}));

@@ -10,7 +10,8 @@ export const ListRow = ({ label, detail, icon, selected, destructive, disabled, 
     (disabled && 'disabled') || (destructive && 'errorStrong') || (selected && 'accentPressed') || 'text';
   return (
     <Touchable
-      label={label}
+      // A row that says more than its label is named by all of its text.
+      label={detail || children ? undefined : label}
       selected={selected}
       disabled={disabled}
       style={[styles.row, selected && styles.selected]}

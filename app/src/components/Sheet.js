@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
-import { addLayer, LayerContext, ScreenFocusContext } from '../stores/overlayStore';
+import { addLayer, LayerContext, ScreenFocusContext, useOverlays } from '../stores/overlayStore';
 import { colors, radius, shadows, space } from '../styles/tokens';
 import { IconButton } from './IconButton';
 import { InPromptContext, Overlays } from './Overlays';
@@ -27,6 +27,7 @@ const OpenSheet = ({
   const insets = useSafeAreaInsets();
   const id = useId();
   const isPrompt = useContext(InPromptContext);
+  const isCovered = useOverlays(({ layers }) => layers.slice(0, -1).some((layer) => layer.id === id));
   useEffect(() => addLayer({ id, isPrompt }), [id, isPrompt]);
 
   const margins = {
@@ -40,6 +41,7 @@ const OpenSheet = ({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose()}
     >

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { ListRow } from './ListRow';
 import { Notice } from './Notice';
 import { Pill } from './Pill';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 const StaffMenu = ({ user, paired, onClose }) => {
   const { t } = useTranslation();
@@ -38,6 +40,9 @@ const StaffMenu = ({ user, paired, onClose }) => {
       )}
       <ListRow icon="language-outline" label={t('common.otherLanguage')} onPress={choose(toggleLanguage)} />
       {!paired && <ListRow icon="log-out-outline" label={t('auth.signOut')} onPress={choose(signOut)} />}
+      <Text size="small" color="secondary" align="center">
+        {`${t('auth.productName')} ${Constants.expoConfig.version}`}
+      </Text>
     </Sheet>
   );
 };

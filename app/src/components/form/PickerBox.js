@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable';
 /** Looks like an input, and opens a picker. */
 export const PickerBox = ({ label, text, placeholder, icon, invalid, disabled, style, onPress }) => (
   <Touchable
-    label={text ? `${label}: ${text}` : label}
+    label={`${label}: ${text || placeholder}`}
     disabled={disabled}
     onPress={onPress}
     style={[boxStyles.box, invalid && boxStyles.invalid, disabled && boxStyles.readOnly, style]}
