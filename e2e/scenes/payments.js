@@ -100,6 +100,16 @@ export default [
     },
   },
   {
+    name: 'payment-offline',
+    role: 'cashier',
+    async show(till, stage) {
+      await startPaying(till, await lunch(stage));
+      await till.setOffline(true);
+      await chooseMethod(till, 'wallet');
+      await till.text('payment.needsConnection').waitFor();
+    },
+  },
+  {
     name: 'receipt',
     role: 'cashier',
     async show(till, stage) {

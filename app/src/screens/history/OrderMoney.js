@@ -78,7 +78,7 @@ const Refund = ({ order, refund }) => {
         variant="outline"
         icon="print-outline"
         label={t('history.printRefund')}
-        onPress={() => printRefund(order, refund)}
+        onPress={() => printRefund(order, refund, { reprint: true })}
       />
     </Row>
   );

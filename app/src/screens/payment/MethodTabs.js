@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
@@ -7,7 +8,7 @@ import { METHOD_ICONS } from './moneyText';
 
 const ROOMY_WIDTH = 1200;
 
-export const MethodTabs = ({ methods, value, disabled, onChange }) => {
+export const MethodTabs = memo(({ methods, value, disabled, onChange }) => {
   const { t } = useTranslation();
   const { width, isPhone } = useLayout();
   const isStacked = isPhone || (methods.length > 3 && width < ROOMY_WIDTH);
@@ -44,7 +45,7 @@ export const MethodTabs = ({ methods, value, disabled, onChange }) => {
       })}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },

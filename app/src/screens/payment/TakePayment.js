@@ -1,6 +1,6 @@
 import { findExchange } from '@cloud-pos/core/menu';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, Header, PillRow, Screen } from '../../components';
@@ -89,6 +89,9 @@ const PayingOrder = ({ order, navigation }) => {
   );
 };
 
+// Once the order is paid the receipt step is next, so the screen is not redrawn with nothing due.
+const UntilPaid = memo(PayingOrder, (before, { order }) => order === before.order || order.paidAt !== null);
+
 const TakePayment = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { orderId } = route.params;
@@ -105,7 +108,7 @@ const TakePayment = ({ navigation, route }) => {
   }, [isFocused, isPaid, mergedInto, navigation, orderId]);
 
   if (order && order.voidedAt === null)
-    return <PayingOrder key={orderId} order={order} navigation={navigation} />;
+    return <UntilPaid key={orderId} order={order} navigation={navigation} />;
   const goHome = () => navigation.popTo('Tabs');
   return (
     <Screen header={<Header onBack={goHome} />}>

@@ -1,25 +1,14 @@
-import { formatAmount, minorDigits } from '@cloud-pos/core/money';
+import { formatAmount } from '@cloud-pos/core/money';
 import { isGatewayMethod } from '@cloud-pos/core/tender';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Amount,
-  Button,
-  Card,
-  InputBox,
-  Keypad,
-  LtrText,
-  Notice,
-  Row,
-  Text,
-  Touchable,
-  typeKey,
-} from '../../components';
+import { Amount, Button, Card, InputBox, LtrText, Notice, Row, Text } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { errorText } from '../../services/toasts';
 import { useTill } from '../../stores/tillStore';
-import { colors, radius, sizes, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
+import { AmountKeys } from './AmountKeys';
 import { MethodTabs } from './MethodTabs';
 import { moneyText } from './moneyText';
 import { quoteTyped } from './quote';
@@ -28,23 +17,18 @@ import { useEnterKey } from './useEnterKey';
 const WITH_GATEWAY = ['cash', 'cardGateway', 'wallet', 'cardTerminal', 'aggregator'];
 const WITHOUT_GATEWAY = WITH_GATEWAY.filter((method) => !isGatewayMethod(method));
 const BLANK = { typed: '', isSuggested: false, reference: '' };
+const entryFor = (stored, key) => (stored.key === key ? stored : BLANK);
 
 /** What is typed belongs to one payment in one currency, and is forgotten once either has moved on. */
 function useEntry(key) {
   const [entry, setEntry] = useState({ ...BLANK, key });
-  const current = (stored) => (stored.key === key ? stored : BLANK);
-  const edit = (changesFor) =>
-    setEntry((stored) => ({ ...current(stored), ...changesFor(current(stored)), key }));
-  return [current(entry), edit];
+  const edit = useCallback(
+    (changesFor) =>
+      setEntry((stored) => ({ ...entryFor(stored, key), ...changesFor(entryFor(stored, key)), key })),
+    [key],
+  );
+  return [entryFor(entry, key), edit];
 }
-
-const QuickKey = ({ label, onPress }) => (
-  <Touchable label={label} onPress={onPress} style={styles.quick}>
-    <Text bold size="title" color="accentPressed" align="center" numberOfLines={1} adjustsFontSizeToFit>
-      {label}
-    </Text>
-  </Touchable>
-);
 
 const Readout = ({ order, isCash, typed, quote }) => {
   const { t } = useTranslation();
@@ -100,6 +84,7 @@ export const TenderPanel = ({ order, bill, exchange, paying }) => {
 
   const method = methods.includes(chosen) && order.due > 0 ? chosen : 'cash';
   const isCash = method === 'cash';
+  const isCharging = paying.isBusy && !isCash;
   const quote = quoteTyped({ order, bill, exchange, method, typed });
   const { tender, refusal, rounding } = quote;
   const obstacle =
@@ -113,35 +98,20 @@ export const TenderPanel = ({ order, bill, exchange, paying }) => {
     if (isCash) paying.takeCash(bill, tender);
     else paying.takeCashless({ ...tender, method, gatewayRef: reference.trim() || undefined });
   };
-  const suggest = (text) => edit(() => ({ typed: text, isSuggested: true }));
-  const type = (key) =>
-    edit((entry) => ({
-      typed: typeKey(entry.isSuggested ? '' : entry.typed, key, minorDigits(currency)),
-      isSuggested: false,
-    }));
-
   useEnterKey(take, { overFocused: Boolean(typed) });
 
   const amount = moneyText(refusal ? quote.exact : tender.amount, currency, order.currency);
   return (
     <Card style={[styles.panel, (isShort || isPhone) && styles.compact, isPhone && styles.tight]}>
-      <MethodTabs methods={methods} value={method} disabled={paying.isBusy} onChange={setChosen} />
+      <MethodTabs methods={methods} value={method} disabled={isCharging} onChange={setChosen} />
       <Readout order={order} isCash={isCash} typed={typed} quote={quote} />
-      <Row style={styles.keys}>
-        <Keypad
-          onKey={type}
-          extraKey={minorDigits(currency) > 0 ? '.' : 'clear'}
-          disabled={paying.isBusy}
-          style={styles.keypad}
-        />
-        <View style={styles.quickKeys}>
-          <QuickKey label={t('payment.exact')} onPress={() => suggest('')} />
-          {quote.suggestions.map((suggestion, index) => {
-            const text = formatAmount(suggestion, currency);
-            return <QuickKey key={index} label={text} onPress={() => suggest(text)} />;
-          })}
-        </View>
-      </Row>
+      <AmountKeys
+        currency={currency}
+        isCash={isCash}
+        exact={quote.exact}
+        disabled={isCharging}
+        onEdit={edit}
+      />
       {obstacle ? <Notice tone="warning" message={obstacle} /> : null}
       {!obstacle && !isCash && !isGatewayMethod(method) && (
         <InputBox
@@ -186,16 +156,4 @@ const styles = StyleSheet.create({
   readout: { paddingHorizontal: space.xs },
   received: { flexShrink: 1, alignItems: 'flex-start' },
   outcome: { flexShrink: 1, alignItems: 'flex-end' },
-  keys: { flexGrow: 1, alignItems: 'stretch' },
-  keypad: { flex: 2.9 },
-  quickKeys: { flex: 1.15, gap: space.sm },
-  quick: {
-    flex: 1,
-    minHeight: sizes.touch,
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.accentBorder,
-    borderRadius: radius.md,
-    backgroundColor: colors.accentTint,
-  },
 });

@@ -1,9 +1,9 @@
 import { fromBase, parseAmount } from '@cloud-pos/core/money';
 import { Refusal } from '@cloud-pos/core/refusal';
-import { cashDue, evenShare, likelyNotes, quoteCash, quoteCashless } from '@cloud-pos/core/tender';
+import { cashDue, quoteCash, quoteCashless } from '@cloud-pos/core/tender';
 
 /**
- * What the typed text would come to: `{tender, exact, suggestions, change, rounding, left}`, or with a
+ * What the typed text would come to: `{tender, exact, change, rounding, left}`, or with a
  * `refusal` in place of the last three. With nothing typed the guest pays exactly what is asked.
  */
 export function quoteTyped({ order, bill, exchange, method, typed }) {
@@ -15,8 +15,7 @@ export function quoteTyped({ order, bill, exchange, method, typed }) {
     currency,
     rate,
   };
-  const parts = [2, 3, 4].map((guests) => evenShare(exact, guests));
-  const offer = { tender, exact, suggestions: isCash ? likelyNotes(exact, currency) : parts };
+  const offer = { tender, exact };
   if (tender.amount === 0) return { ...offer, change: 0, rounding: 0, left: bill.due };
   try {
     const { applied, change, rounding } = isCash ? quoteCash(bill, tender) : quoteCashless(order, tender);
