@@ -64,8 +64,6 @@ export default {
   },
   resolution: { settled: 'سُوّي من الطلب', applied: 'طُبّق', dismissed: 'أُغلق' },
   errors: {
-    staff_unknown: 'من أجرى التعديل لم يسجّل الدخول على ذلك الجهاز.',
-    staff_removed: 'من أجرى التعديل كان قد أُزيل من قائمة الموظفين.',
     review_not_applicable: 'لا يحتوي هذا البند على تعديل يمكن تطبيقه.',
   },
 };

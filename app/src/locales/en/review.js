@@ -69,8 +69,6 @@ export default {
   },
   resolution: { settled: 'Settled on the order', applied: 'Applied', dismissed: 'Closed' },
   errors: {
-    staff_unknown: 'Whoever made the change had not signed in on that terminal.',
-    staff_removed: 'Whoever made the change had been removed from the staff.',
     review_not_applicable: 'This entry holds no change that can be applied.',
   },
 };
