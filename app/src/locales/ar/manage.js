@@ -10,6 +10,8 @@ export default {
     audit: 'سجل التدقيق',
   },
   section: {
+    audit: 'العمليات',
+    review: 'بحاجة إلى مراجعة',
     items: 'الأصناف',
     categories: 'الأقسام',
     modifiers: 'الإضافات',

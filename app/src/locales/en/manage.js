@@ -10,6 +10,8 @@ export default {
     audit: 'Audit trail',
   },
   section: {
+    audit: 'Entries',
+    review: 'Needs review',
     items: 'Items',
     categories: 'Categories',
     modifiers: 'Modifiers',

@@ -19,6 +19,7 @@ const StockList = lazyScreen(() => import('../inventory/StockList'));
 const PrinterSettings = lazyScreen(() => import('../printers/PrinterSettings'));
 const GatewaySettings = lazyScreen(() => import('../payment/GatewaySettings'));
 const IntegrationSettings = lazyScreen(() => import('../integrations/IntegrationSettings'));
+const ReviewList = lazyScreen(() => import('../review/ReviewList'));
 const DailyJournal = lazyScreen(() => import('../accounting/DailyJournal'));
 
 const ofBranch = (name, icon, right, Panel) => ({ name, icon, right, Panel, needsBranch: true });
@@ -51,5 +52,8 @@ export const SECTIONS_BY_TAB = {
   ],
   integrations: [ofAccount('integrations', 'git-network', 'integrations.manage', IntegrationSettings)],
   journal: [ofBranch('journal', 'book', 'accounting.export', DailyJournal)],
-  audit: [ofBranch('audit', 'shield-checkmark', 'audit.view', AuditTrail)],
+  audit: [
+    ofBranch('audit', 'shield-checkmark', 'audit.view', AuditTrail),
+    ofBranch('review', 'flag', 'review.resolve', ReviewList),
+  ],
 };
