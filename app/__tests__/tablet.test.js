@@ -62,6 +62,14 @@ test('with the server down, a manager signs in without their rights, and a sale 
   await expectOrders([{ status: 'paid', total: 750 }]);
 });
 
+test('a barcode from a keyboard scanner rings its item', async () => {
+  await tablet.enterPin(shop.pins.cashier);
+  await tablet.press('New order');
+  const input = await tablet.screen.findByTestId('scanner-input', { includeHiddenElements: true });
+  tablet.fireEvent(input, 'submitEditing', { nativeEvent: { text: '075678164125' } });
+  await expectOrders([{ lines: [{ name: 'Water' }] }]);
+});
+
 test('a kitchen ticket is printed over TCP, once', async () => {
   await shopProcess.call('addBarPrinter');
   await tablet.restart();

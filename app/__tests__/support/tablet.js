@@ -19,6 +19,7 @@ function launch(tablet) {
   const press = async (name, role) => fireEvent.press(await control(name, role));
   return {
     screen,
+    fireEvent,
     waitFor,
     control,
     press,

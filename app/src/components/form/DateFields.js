@@ -18,8 +18,5 @@ export const DateField = ({ control, name, label, hint, style, ...props }) => {
   );
 };
 
-/** Its value is 'HH:mm'. */
-export const TimeField = (props) => <DateField mode="time" {...props} />;
-
 /** Its value is in epoch milliseconds. */
 export const DateTimeField = (props) => <DateField mode="datetime" {...props} />;

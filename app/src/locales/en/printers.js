@@ -52,4 +52,9 @@ export default {
       bridge_unpaired: 'The print bridge is no longer paired with this till.',
     },
   },
+  errors: {
+    host_invalid: 'Type the printer’s address, such as 192.168.1.50.',
+    labels_only: 'Only a label printer can use TSPL.',
+    backup_is_self: 'Choose another printer as the backup.',
+  },
 };
