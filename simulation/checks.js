@@ -78,7 +78,7 @@ function checkTickets({ orders, events }) {
   same(repeatsIn(announced), [], 'A line was sent to the kitchen twice');
 }
 
-function checkStock({ orders, stockMovements }) {
+function checkStock({ orders, stockMovements, stockItems }) {
   const sold = orders.filter(({ paidAt }) => paidAt !== null).flatMap(({ lines }) => lines);
   const used = sold
     .filter(({ voidedAt }) => voidedAt === null)
@@ -92,6 +92,23 @@ function checkStock({ orders, stockMovements }) {
     );
   const moved = stockMovements.map(({ stockItemId, qty }) => [stockItemId, thousandths(qty)]);
   same(totals(moved), totals(used), 'Stock moved by another amount than was sold');
+  const levels = stockItems.map(({ id, onHandThousandths }) => [id, onHandThousandths]);
+  same(totals(levels), totals(moved), 'Stock levels differ from their movements');
+}
+
+function checkReports({ orders, salesTotals }) {
+  const reported = salesTotals.filter(({ dimension }) => dimension === 'type');
+  const paid = orders.filter(({ paidAt }) => paidAt !== null);
+  same(
+    [sum(reported, ({ count }) => count), sum(reported, ({ amount }) => amount)],
+    [paid.length, sum(paid, ({ total, refunded }) => total - refunded)],
+    'The sales report differs from the paid orders',
+  );
+}
+
+function checkPayOuts({ saved, cashMoves }) {
+  const made = saved.filter(({ type }) => type === 'cash.move').map(({ data }) => data.id);
+  same(cashMoves.map(({ id }) => id).sort(), made.sort(), 'The pay-outs recorded differ from those made');
 }
 
 function checkPoints({ orders, loyaltyEntries, pointBalances }) {
@@ -134,6 +151,8 @@ export function checkBooks(books) {
     checkTickets,
     checkStock,
     checkPoints,
+    checkReports,
+    checkPayOuts,
     checkNumbers,
     checkReviews,
   ]) {

@@ -20,6 +20,9 @@ const TABLES = [
   'reviews',
   'changes',
   'stockMovements',
+  'stockItems',
+  'salesTotals',
+  'cashMoves',
   'loyaltyEntries',
   'pointBalances',
 ];

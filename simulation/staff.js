@@ -10,6 +10,7 @@ const MAX_OPEN_ORDERS = 5;
 const CASHIER = {
   ...{ open: 6, quickSale: 3, add: 6, edit: 4, remove: 2, discount: 1, promotion: 1, send: 4, move: 2 },
   ...{ merge: 1, split: 2, pay: 7, payPart: 2, payInDollars: 1, handOver: 1, customer: 3, soldOut: 1 },
+  ...{ openDrawer: 1, payOut: 1 },
 };
 const WORK_BY_ROLE = {
   kitchen: { bump: 1 },
@@ -64,6 +65,16 @@ function workAt({ random, managerToken }, device) {
     payPart: () => pay(1000),
     payInDollars: () => pay(10_000, menu.rates[0]),
     handOver: () => shown.length > 0 && device.dispatch('order.handOver', random.pick(shown).id, {}),
+    openDrawer: () =>
+      device.dispatch('cashSession.open', undefined, { id: random.id(), openingFloat: 20_000 }),
+    payOut: () =>
+      device.dispatch('cash.move', undefined, {
+        id: random.id(),
+        kind: 'payOut',
+        amount: 1500,
+        currency: 'KWD',
+        reason: 'Ice',
+      }),
     soldOut: () =>
       device.dispatch('item.soldOut', undefined, {
         itemId: random.pick(menu.items).id,
