@@ -1,1 +1,22 @@
-export default {};
+export default {
+  add: 'إضافة مادة',
+  edit: 'تعديل المادة',
+  search: 'ابحث بالاسم أو رمز ERP',
+  empty: 'لا توجد مواد في المخزون بعد',
+  emptyHint: 'أضف مواد المخزون واربط بها أصناف القائمة، لتنقص كمياتها مع كل بيع.',
+  unit: 'الوحدة',
+  unitHint: 'مثل كغ أو لتر أو قطعة.',
+  reorderLevel: 'حد إعادة الطلب',
+  reorderHint: 'تظهر المادة منخفضة عند هذا الحد أو دونه.',
+  reorderAt: 'حد الطلب {{level}}',
+  erpCode: 'رمز ERP',
+  low: 'مخزون منخفض',
+  note: 'ملاحظة',
+  enter: { receive: 'استلام', adjust: 'جرد', waste: 'هدر' },
+  amount: { receive: 'الكمية المستلمة', adjust: 'الكمية الموجودة فعلًا', waste: 'الكمية المهدرة' },
+  kind: { sale: 'بيع', receive: 'استلام', adjust: 'تسوية جرد', waste: 'هدر', void: 'إلغاء أو استرداد' },
+  movements: 'الحركات بوحدة {{unit}}',
+  inErp: 'أُرسلت إلى ERP',
+  noMovements: 'لا حركات بعد',
+  noMovementsHint: 'سجّل استلامًا أو جردًا لتحديد الكمية.',
+};

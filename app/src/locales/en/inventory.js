@@ -1,1 +1,22 @@
-export default {};
+export default {
+  add: 'Add stock item',
+  edit: 'Edit stock item',
+  search: 'Search by name or ERP code',
+  empty: 'No stock items yet',
+  emptyHint: 'Add what you keep in stock and link menu items to it. Each sale then lowers its level.',
+  unit: 'Unit',
+  unitHint: 'Such as kg, litres or pieces.',
+  reorderLevel: 'Reorder level',
+  reorderHint: 'It shows as low at or below this.',
+  reorderAt: 'Reorder at {{level}}',
+  erpCode: 'ERP code',
+  low: 'Low stock',
+  note: 'Note',
+  enter: { receive: 'Receive', adjust: 'Adjust', waste: 'Waste' },
+  amount: { receive: 'Quantity received', adjust: 'Counted on the shelf', waste: 'Quantity wasted' },
+  kind: { sale: 'Sale', receive: 'Received', adjust: 'Adjustment', waste: 'Waste', void: 'Void or refund' },
+  movements: 'Movements, in {{unit}}',
+  inErp: 'Sent to the ERP',
+  noMovements: 'No movements yet',
+  noMovementsHint: 'Receive a delivery or count the shelf to set the level.',
+};

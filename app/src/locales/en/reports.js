@@ -1,1 +1,41 @@
-export default {};
+export default {
+  period: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    last7Days: 'Last 7 days',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+  },
+  day: { from: 'From', to: 'To' },
+  chooseDays: 'Choose the first and last day',
+  place: 'Brand or branch',
+  allBranches: 'All branches',
+  wholeBrand: 'Every branch of this brand',
+  export: 'Export CSV',
+  figure: {
+    net: 'Net sales',
+    orders: 'Paid orders',
+    average: 'Average order',
+    refunds: 'Refunds',
+    discounts: 'Discounts',
+    tax: 'Tax',
+  },
+  list: {
+    byHour: 'Sales by hour',
+    byType: 'By order type',
+    byTender: 'By tender',
+    topItems: 'Top items',
+    topStaff: 'Top staff by sales',
+    topStaffByOrders: 'Top staff by orders',
+  },
+  orderCount_one: '{{count}} order',
+  orderCount_other: '{{count}} orders',
+  sold: '{{qty}} sold',
+  unknownItem: 'Item not on the menu',
+  empty: 'No sales on these days',
+  emptyHint: 'Orders show here once they are paid. Try a longer period.',
+  errors: {
+    days_reversed: 'The last day cannot be before the first.',
+  },
+};
