@@ -1,15 +1,22 @@
 const DAY_MS = 86_400_000;
-const formats = new Map();
+const QUARTER_HOUR_MS = 900_000;
+const MAX_KEPT_OFFSETS = 200;
+const zones = new Map();
 
 /** The branch's wall clock at `atMs`, as the epoch ms of the same reading in UTC. */
 function wallClockMs(atMs, timezone) {
-  if (!formats.has(timezone)) {
-    formats.set(
-      timezone,
-      new Intl.DateTimeFormat('sv-SE', { timeZone: timezone, dateStyle: 'short', timeStyle: 'medium' }),
-    );
+  if (!zones.has(timezone)) {
+    const options = { timeZone: timezone, dateStyle: 'short', timeStyle: 'medium' };
+    zones.set(timezone, { format: new Intl.DateTimeFormat('sv-SE', options), offsetsMs: new Map() });
   }
-  return Date.parse(`${formats.get(timezone).format(atMs).replace(' ', 'T')}Z`);
+  const { format, offsetsMs } = zones.get(timezone);
+  // Clocks change only on a quarter hour, and asking Intl is slow.
+  const quarterMs = atMs - (atMs % QUARTER_HOUR_MS);
+  if (!offsetsMs.has(quarterMs)) {
+    if (offsetsMs.size >= MAX_KEPT_OFFSETS) offsetsMs.clear();
+    offsetsMs.set(quarterMs, Date.parse(`${format.format(quarterMs).replace(' ', 'T')}Z`) - quarterMs);
+  }
+  return atMs + offsetsMs.get(quarterMs);
 }
 
 // These need full Intl time zone data, so terminals take their results from the server.

@@ -1,5 +1,6 @@
 import { refuse } from '@cloud-pos/core/refusal';
-import { acrossAccounts, db, inAccount, transaction } from '../db/index.js';
+import { db, inAccount, transaction } from '../db/index.js';
+import { prepared } from '../db/prepared.js';
 import { now } from '../runtime.js';
 import { fingerprint, randomSecret } from './secrets.js';
 
@@ -41,16 +42,18 @@ export const revokeTokens = (match) =>
 const sameAccount = (table, column) => (join) =>
   join.onRef(`${table}.accountId`, '=', 'tokens.accountId').onRef(`${table}.id`, '=', `tokens.${column}`);
 
-const findToken = (id) =>
-  db()
-    .selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.accountId', 'tokens.accountId')
-    .leftJoin('staff', sameAccount('staff', 'staffId'))
-    .leftJoin('terminals', sameAccount('terminals', 'terminalId'))
-    .selectAll('tokens')
-    .select(['plan', 'staff.role as staffRole', 'branchIds', 'branchId', 'releasedAt'])
-    .where('tokens.id', '=', id)
-    .executeTakeFirst();
+const findTokens = prepared(
+  ({ id }) =>
+    db()
+      .selectFrom('tokens')
+      .innerJoin('accounts', 'accounts.accountId', 'tokens.accountId')
+      .leftJoin('staff', sameAccount('staff', 'staffId'))
+      .leftJoin('terminals', sameAccount('terminals', 'terminalId'))
+      .selectAll('tokens')
+      .select(['plan', 'staff.role as staffRole', 'branchIds', 'branchId', 'releasedAt'])
+      .where('tokens.id', '=', id),
+  { acrossAccounts: true },
+);
 
 const noteUse = ({ id, kind, terminalId }) =>
   transaction(async () => {
@@ -70,7 +73,7 @@ function branchIdsOf({ kind, staffRole, branchIds, branchId }) {
  * `branchId` is the terminal's branch, and `branchIds` is what the caller may reach (null: all).
  */
 export async function resolveCaller(token) {
-  const found = typeof token === 'string' && (await acrossAccounts(() => findToken(fingerprint(token))));
+  const [found] = typeof token === 'string' ? await findTokens({ id: fingerprint(token) }) : [];
   if (!found || (found.expiresAt !== null && found.expiresAt <= now())) {
     refuse('unauthorized', 'Sign in again: the token is missing, expired or revoked.');
   }

@@ -1,6 +1,16 @@
 import { afterCommit, currentAccountId, db } from '../db/index.js';
+import { prepared } from '../db/prepared.js';
 import { now } from '../runtime.js';
 import { hub } from './hub.js';
+
+const moveCounter = prepared(({ branchId, count, ...alsoSet }) =>
+  db()
+    .updateTable('branches')
+    .set((eb) => ({ ...alsoSet, seq: eb('seq', '+', count) }))
+    .where('id', '=', branchId)
+    .returning('seq'),
+);
+const insertGroup = prepared((row) => db().insertInto('changes').values(row));
 
 /**
  * Adds events to a branch's change log, inside the caller's transaction, and returns the last cursor.
@@ -9,12 +19,7 @@ import { hub } from './hub.js';
  * `alsoSet` holds other branch columns to write in that same statement.
  */
 export async function appendChanges(branchId, events, alsoSet = {}) {
-  const { seq: lastCursor } = await db()
-    .updateTable('branches')
-    .set((eb) => ({ ...alsoSet, seq: eb('seq', '+', events.length) }))
-    .where('id', '=', branchId)
-    .returning('seq')
-    .executeTakeFirstOrThrow();
+  const [{ seq: lastCursor }] = await moveCounter({ branchId, count: events.length, ...alsoSet });
   if (events.length === 0) return lastCursor;
 
   const cursor = lastCursor - events.length + 1;
@@ -22,10 +27,7 @@ export async function appendChanges(branchId, events, alsoSet = {}) {
     JSON.stringify({ ...event, cursor: cursor + index, more: index < events.length - 1 || undefined }),
   );
   const group = { cursor, lastCursor, events: lines.join('\n') };
-  await db()
-    .insertInto('changes')
-    .values({ branchId, ...group, createdAt: now() })
-    .execute();
+  await insertGroup({ branchId, ...group, createdAt: now() });
   const accountId = currentAccountId();
   afterCommit(() => hub().publish({ accountId, branchId }, group));
   return lastCursor;

@@ -1,8 +1,11 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 
 const CHANNEL = 'cloud_pos_changes';
 // NOTIFY holds 8,000 bytes.
 const HEADS_PER_NOTICE = 40;
+/** Under load, the commits of this long share one notice. */
+const GATHER_MS = 15;
 const DEADLINE_MS = 10_000;
 
 /**
@@ -28,6 +31,7 @@ export function createRelay({ databaseUrl, onHead }) {
         const heads = [...unsent].slice(0, HEADS_PER_NOTICE);
         for (const [key] of heads) unsent.delete(key);
         await sender.query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(heads)]);
+        if (heads.length < HEADS_PER_NOTICE) await pause(GATHER_MS);
       }
     } catch {
       abandon(sender);

@@ -79,3 +79,7 @@ export function lock(query) {
   if (!openTransaction()) throw new Error('lock() needs a transaction.');
   return isPostgres() ? query.forUpdate() : query;
 }
+
+/** For an upsert's `doUpdateSet`: these columns take the values of the row that was offered. */
+export const takeExcluded = (columns) => (eb) =>
+  Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));

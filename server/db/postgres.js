@@ -5,7 +5,7 @@ import { scopedCompiler } from './scopedCompiler.js';
 
 const Compiler = scopedCompiler(PostgresQueryCompiler);
 const MAX_PREPARED_STATEMENTS = 1000;
-const MAX_PREPARED_PARAMETERS = 120;
+const MAX_PREPARED_PARAMETERS = 400;
 const { INT8, NUMERIC } = pg.types.builtins;
 
 function parseNumber(text) {

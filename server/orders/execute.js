@@ -4,6 +4,7 @@ import { isClosed, linkedOrderIds } from '@cloud-pos/core/orders/model';
 import { refuse } from '@cloud-pos/core/refusal';
 import { appendChanges } from '../changes/log.js';
 import { db, lock, transaction } from '../db/index.js';
+import { prepared } from '../db/prepared.js';
 import { loadMenu } from '../menu/load.js';
 import { perServer } from '../runtime.js';
 import { importFromSubjects } from '../subjects.js';
@@ -14,6 +15,15 @@ import { highestNumber, loadOrderRows, orderOf, saveOrders } from './store.js';
 const MIN_TICKET_LIFE_MS = 3_600_000;
 
 const effectWriters = perServer(() => importFromSubjects('effects.js'));
+
+const lockBranch = prepared(({ branchId }) =>
+  lock(
+    db()
+      .selectFrom('branches')
+      .select(['menuVersion', 'numberedDay', 'lastOrderNumber'])
+      .where('id', '=', branchId),
+  ),
+);
 
 function eventOf({ type, order, ticket, lineIds, status, orderReady }) {
   if (type === 'ticket.created') return { type, orderId: order.id, ticket };
@@ -142,10 +152,7 @@ class BranchWork {
  */
 export function inBranch(branchId, act) {
   return transaction(async () => {
-    const columns = ['menuVersion', 'numberedDay', 'lastOrderNumber'];
-    const row = await lock(
-      db().selectFrom('branches').select(columns).where('id', '=', branchId),
-    ).executeTakeFirst();
+    const [row] = await lockBranch({ branchId });
     if (!row) refuse('not_found', 'There is no such branch.');
     const work = new BranchWork(await loadMenu(branchId, row.menuVersion), row);
     const result = await act(work);

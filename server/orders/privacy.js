@@ -1,8 +1,6 @@
 import { db } from '../db/index.js';
 import { inBranch } from './execute.js';
 
-const IDS_PER_QUERY = 200;
-
 /** The JSON without who the customer was or where they live, in every order and command that it holds. */
 function anonymous(json, customerId) {
   return JSON.parse(json, (_, value) => {
@@ -48,9 +46,7 @@ export async function forgetCustomer(customerId) {
         .where('customerId', '=', customerId)
         .execute();
       const orderIds = rows.filter((row) => row.branchId === branchId).map(({ id }) => id);
-      for (let start = 0; start < orderIds.length; start += IDS_PER_QUERY) {
-        await work.load(orderIds.slice(start, start + IDS_PER_QUERY));
-      }
+      await work.load(orderIds);
       for (const orderId of orderIds) {
         const order = await work.order(orderId);
         work.replace({ ...anonymous(JSON.stringify(order), customerId), version: order.version + 1 });

@@ -1,9 +1,9 @@
 import { liveUntilMs } from '@cloud-pos/core/orders/views';
 import { refuse } from '@cloud-pos/core/refusal';
 import { foldForSearch } from '@cloud-pos/core/text';
-import { db } from '../db/index.js';
+import { db, takeExcluded } from '../db/index.js';
+import { preparedForRows } from '../db/prepared.js';
 
-const ROWS_PER_STATEMENT = 200;
 const CHANGING_COLUMNS = [
   'type',
   'status',
@@ -41,35 +41,37 @@ const rowOf = (order, requestHash = null) => ({
   document: JSON.stringify(order),
 });
 
+const upsertRows = preparedForRows((rows) =>
+  db()
+    .insertInto('orders')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(takeExcluded(CHANGING_COLUMNS))
+        // Branches do not lock each other, so two of them may race for one id.
+        .whereRef('orders.branchId', '=', 'excluded.branchId'),
+    )
+    .returning('id'),
+);
+
 export async function saveOrders(orders, requestHashes) {
-  for (let start = 0; start < orders.length; start += ROWS_PER_STATEMENT) {
-    const rows = orders
-      .slice(start, start + ROWS_PER_STATEMENT)
-      .map((order) => rowOf(order, requestHashes.get(order.id)));
-    const { numInsertedOrUpdatedRows } = await db()
-      .insertInto('orders')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet((eb) =>
-            Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
-          )
-          // Branches do not lock each other, so two of them may race for one id.
-          .whereRef('orders.branchId', '=', 'excluded.branchId'),
-      )
-      .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) < rows.length)
-      refuse('id_conflict', 'Another branch has an order with this id.');
-  }
+  const saved = await upsertRows(orders.map((order) => rowOf(order, requestHashes.get(order.id))));
+  if (saved.length < orders.length) refuse('id_conflict', 'Another branch has an order with this id.');
 }
 
-export const loadOrderRows = (orderIds) =>
+const selectRows = preparedForRows((orders) =>
   db()
     .selectFrom('orders')
     .select(['id', 'branchId', 'requestHash', 'document'])
-    .where('id', 'in', orderIds)
-    .execute();
+    .where(
+      'id',
+      'in',
+      orders.map(({ id }) => id),
+    ),
+);
+
+export const loadOrderRows = (orderIds) => selectRows(orderIds.map((id) => ({ id })));
 
 export async function loadOrder(orderId) {
   const [row] = await loadOrderRows([orderId]);

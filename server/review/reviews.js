@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { db } from '../db/index.js';
+import { preparedForRows } from '../db/prepared.js';
 import { now } from '../runtime.js';
 
-const ROWS_PER_STATEMENT = 200;
+const insertReviews = preparedForRows((rows) => db().insertInto('reviews').values(rows));
 
 export const openReviews = (branchId) =>
   db().selectFrom('reviews').where('branchId', '=', branchId).where('resolvedAt', 'is', null);
@@ -40,12 +41,7 @@ export async function addReviews(branchId, effects) {
       createdAt: now(),
     }),
   );
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await db()
-      .insertInto('reviews')
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .execute();
-  }
+  await insertReviews(rows);
 }
 
 /** Closes the branch's open entries that `filter` picks, and counts them. */

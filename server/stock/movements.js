@@ -2,34 +2,27 @@ import { levelOf, toThousandths } from '@cloud-pos/core/stockLevels';
 import { sql } from 'kysely';
 import { appendChanges } from '../changes/log.js';
 import { db } from '../db/index.js';
-
-const ROWS_PER_STATEMENT = 500;
-
-function* inChunks(values) {
-  for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
-    yield values.slice(start, start + ROWS_PER_STATEMENT);
-  }
-}
+import { preparedForRows } from '../db/prepared.js';
 
 const stockEvent = (items) => ({
   type: 'stock.updated',
   levels: items.map((item) => ({ stockItemId: item.id, ...levelOf(item) })),
 });
 
-function changeLevels(branchId, changes) {
-  const cases = changes.map(([id, thousandths]) => sql`when ${id} then cast(${thousandths} as bigint)`);
+const changeLevels = preparedForRows((changes) => {
+  const cases = changes.map(({ id, thousandths }) => sql`when ${id} then cast(${thousandths} as bigint)`);
   return db()
     .updateTable('stockItems')
     .set({ onHandThousandths: sql`on_hand_thousandths + case id ${sql.join(cases, sql` `)} end` })
-    .where('branchId', '=', branchId)
+    .where('branchId', '=', changes[0].branchId)
     .where(
       'id',
       'in',
-      changes.map(([id]) => id),
+      changes.map(({ id }) => id),
     )
-    .returning(['id', 'onHandThousandths', 'reorderLevel'])
-    .execute();
-}
+    .returning(['id', 'onHandThousandths', 'reorderLevel']);
+});
+const insertMovements = preparedForRows((rows) => db().insertInto('stockMovements').values(rows));
 
 /** Adds movements to the ledger and to the levels, under the branch's lock. Those of unknown items are left out. */
 export async function recordMovements(work, movements) {
@@ -37,15 +30,15 @@ export async function recordMovements(work, movements) {
   for (const { stockItemId, qty } of movements) {
     changes.set(stockItemId, (changes.get(stockItemId) ?? 0) + toThousandths(qty));
   }
-  const items = [];
-  for (const chunk of inChunks([...changes])) items.push(...(await changeLevels(work.branch.id, chunk)));
+  const branchId = work.branch.id;
+  const items = await changeLevels([...changes].map(([id, thousandths]) => ({ id, thousandths, branchId })));
   if (items.length === 0) return;
 
   const known = new Set(items.map(({ id }) => id));
   const rows = movements
     .filter(({ stockItemId }) => known.has(stockItemId))
-    .map((movement) => ({ ...movement, branchId: work.branch.id }));
-  for (const chunk of inChunks(rows)) await db().insertInto('stockMovements').values(chunk).execute();
+    .map((movement) => ({ ...movement, branchId }));
+  await insertMovements(rows);
   work.announce(stockEvent(items));
 }
 
