@@ -91,5 +91,3 @@ export function setActingStaff(staffId) {
 export function setCanPrint(canPrint) {
   actor.canPrint = canPrint;
 }
-
-export const getCanPrint = () => actor.canPrint;
