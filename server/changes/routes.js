@@ -56,7 +56,7 @@ export async function routes(app) {
     schema: {
       summary: "Listen to a branch's changes",
       description:
-        'A WebSocket. Send `{token}`, with `branchId` unless the token belongs to a terminal. ' +
+        'A WebSocket. Send `{token}`. A token with no terminal hears every branch, unless `branchId` names one. ' +
         'The answer is `{type: "ready"}`, then `{type, cursor, ...}` for each event.',
     },
     handler: async () => refuse('upgrade_required', 'This route is a WebSocket.'),

@@ -2,10 +2,11 @@ import { id } from '@cloud-pos/core/fields';
 import { refuse, Refusal } from '@cloud-pos/core/refusal';
 import * as z from 'zod';
 import { resolveCaller } from '../auth/tokens.js';
-import { requireBranch } from '../branches/reach.js';
+import { requireBranch, withinReach } from '../branches/reach.js';
 import { acrossAccounts, db, inAccount } from '../db/index.js';
 import { parseInput } from '../http/errors.js';
 import { PEOPLE_AND_TERMINALS, requireFeature } from '../http/rules.js';
+import { liveRows } from '../records/references.js';
 import { now, perServer, runtime, withRuntime } from '../runtime.js';
 import { hub } from './hub.js';
 
@@ -33,14 +34,21 @@ async function authorise(message) {
   if (caller.kind === 'releasedTerminal') refuse('terminal_released', 'This terminal was released.');
   if (!PEOPLE_AND_TERMINALS.includes(caller.kind)) refuse('forbidden', 'This token may not listen.');
   if (caller.kind === 'apiKey') requireFeature(caller, 'api');
-  const branchId = named ?? caller.branchId ?? refuse('invalid_input', 'branchId: required with this token.');
+  const branchId = named ?? caller.branchId;
+  if (!branchId) return { caller };
   if (caller.branchId && caller.branchId !== branchId)
     refuse('forbidden', 'This terminal is in another branch.');
   await inAccount(caller.accountId, () => requireBranch(caller, branchId));
   return { caller, branchId };
 }
 
-/** Serves one `/events` connection: `{token, branchId?}` in, then `ready` and that branch's events out. */
+const everyBranchId = async (caller) =>
+  (await withinReach(liveRows('branches'), caller, 'id').select('id').execute()).map((branch) => branch.id);
+
+/** Each branch counts its own cursor, so a socket that hears several is told whose event it is. */
+const withBranchId = (branchId) => (text) => `{"branchId":"${branchId}",${text.slice(1)}`;
+
+/** Serves one `/events` connection: `{token, branchId?}` in, then `ready` and the events out. */
 export function acceptSocket(socket) {
   const server = runtime();
   const client = {
@@ -50,7 +58,8 @@ export function acceptSocket(socket) {
     greeted: false,
     closed: false,
   };
-  let leave = () => {};
+  const leavings = [];
+  const leave = () => leavings.splice(0).forEach((leaveBranch) => leaveBranch());
 
   // One that cannot keep up is dropped. It catches up from its cursor when it returns.
   function sendAll(texts) {
@@ -64,12 +73,26 @@ export function acceptSocket(socket) {
     socket.close(code, reason);
   };
 
+  async function join({ accountId }, branchId, onEvents, onReady = () => {}) {
+    const listener = { send: onEvents, drop: () => client.close(CLOSE.tryAgain, 'resync') };
+    leavings.push(await hub().join({ accountId, branchId }, listener, onReady));
+  }
+
+  async function joinEveryBranch(caller) {
+    let isReady = false;
+    for (const branchId of await everyBranchId(caller)) {
+      await join(caller, branchId, (texts) => isReady && sendAll(texts.map(withBranchId(branchId))));
+    }
+    isReady = true;
+    send({ type: 'ready' });
+  }
+
   async function greet(message) {
     const { caller, branchId } = await authorise(message);
-    const listener = { send: sendAll, drop: () => client.close(CLOSE.tryAgain, 'resync') };
-    const branch = { accountId: caller.accountId, branchId };
-    leave = await inAccount(caller.accountId, () =>
-      hub().join(branch, listener, (position) => send({ type: 'ready', ...position })),
+    await inAccount(caller.accountId, () =>
+      branchId
+        ? join(caller, branchId, sendAll, (position) => send({ type: 'ready', ...position }))
+        : joinEveryBranch(caller),
     );
     if (client.closed) leave();
     Object.assign(client, { caller, branchId });
