@@ -52,14 +52,16 @@ export async function placeOutsideOrder(webhook, body) {
 }
 
 async function cancel(webhook, { reason = webhook.name }, work, order) {
-  if (order.voidedAt !== null || wantedLines(order).length === 0) return order;
+  // Food that was merged or split into another order is still being made there.
+  const hasMoved = Object.keys(order.movedLines).length > 0;
+  if (!hasMoved && (order.voidedAt !== null || wantedLines(order).length === 0)) return order;
   const run = commandRunner(work, order.id, {});
   const wasMade = order.lines.some((line) => line.bumpedAt !== null);
   const tookOwnMoney = order.payments.some(
     (payment) => isReceived(payment) && payment.method !== 'aggregator',
   );
   const isPartPaid = order.paidAt === null && order.paid > 0;
-  if (tookOwnMoney || isPartPaid || order.pendingAmount > 0 || order.handedOverAt !== null) {
+  if (hasMoved || tookOwnMoney || isPartPaid || order.pendingAmount > 0 || order.handedOverAt !== null) {
     const listed = await db()
       .selectFrom('reviews')
       .select('id')
@@ -76,7 +78,7 @@ async function cancel(webhook, { reason = webhook.name }, work, order) {
     : run('refund.create', { refundId: randomUUID(), reason, wasted: wasMade }, approval);
 }
 
-/** Voids or refunds the order. If the branch took money for it or has handed it over, a manager decides. */
+/** Voids or refunds the order. If the branch took money for it, moved it or handed it over, a manager decides. */
 export async function cancelOutsideOrder(webhook, body) {
   const known = await findByReference(webhook, body.externalRef);
   if (!known) refuseField('externalRef', 'order_not_found', 'No order came with this reference.');

@@ -16,9 +16,8 @@ const withId = (schema) => schema.extend({ id: field.id.optional() });
 const wholeList = (list) => async () => ({ data: await list(), next: null });
 const about = (rule) => (summary, body) => ({ rule, schema: { summary, ...(body && { body }) } });
 
-const externalRef = z
-  .union([z.string(), z.int().transform(String)], 'required')
-  .pipe(field.text(120).min(1, 'required'));
+const textOrNumber = z.union([z.string(), z.int().transform(String)], 'required');
+const externalRef = textOrNumber.pipe(field.text(120).min(1, 'required'));
 
 const delivery = z.discriminatedUnion('event', [
   z.object({
@@ -31,8 +30,8 @@ const delivery = z.discriminatedUnion('event', [
     customer: z
       .object({
         name: field.optionalText(120),
-        phone: field.optionalText(40),
-        email: field.optionalText(254),
+        phone: textOrNumber.pipe(field.text(40)).nullish(),
+        email: field.text(254).toLowerCase().nullish(),
       })
       .nullish(),
     address: addressSchema.nullish(),

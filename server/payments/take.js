@@ -1,9 +1,11 @@
+import { toBase } from '@cloud-pos/core/money';
 import { cashCommand } from '@cloud-pos/core/orders/cash';
 import { refuse, refuseField } from '@cloud-pos/core/refusal';
 import { isGatewayMethod } from '@cloud-pos/core/tender';
+import { loadMenu } from '../menu/load.js';
 import { tenderFrom } from '../orders/inputs.js';
 import { runRequest } from '../orders/requests.js';
-import { chargeFirstTime, retryCharge } from './charges.js';
+import { chargeFirstTime, paymentOf, retryCharge } from './charges.js';
 
 export const actorOf = ({ caller: { staffId, terminalId }, body }) => ({
   staffId,
@@ -13,9 +15,7 @@ export const actorOf = ({ caller: { staffId, terminalId }, body }) => ({
 
 /** An unconfirmed payment answers `failed`, so that no caller hands over the goods, and says that it may be retried. */
 export function paymentAnswer(order, paymentId) {
-  // Cash for an order with nothing due closes it without a payment.
-  const payment = order.payments.find(({ id }) => id === paymentId);
-  const { status = 'captured', change = 0, failure = null } = payment ?? {};
+  const { status, change, failure } = paymentOf(order, paymentId);
   const outcomeUnknown = status === 'pending' && failure !== null;
   return {
     id: paymentId,
@@ -25,6 +25,13 @@ export function paymentAnswer(order, paymentId) {
     change,
     order,
   };
+}
+
+/** Cash for an order with nothing due closes it without a payment, and all of it goes back. */
+async function nothingTaken(order, body) {
+  const tender = tenderFrom(await loadMenu(order.branchId), body);
+  const change = toBase(tender.amount, tender, order.currency);
+  return { id: body.id, status: 'captured', failure: null, outcomeUnknown: false, change, order };
 }
 
 function firstCommand(order, menu, { id: paymentId, method, gatewayRef, ...body }) {
@@ -45,10 +52,10 @@ export async function takePayment(request) {
     if (expectedDue !== undefined && expectedDue !== before.due - before.pendingAmount) {
       refuse('order_changed', 'The amount due has changed.');
     }
-    if (before.mergedInto) refuse('order_closed', `The order was merged into ${before.mergedInto}.`);
     const { type, data } = firstCommand(before, menu, request.body);
     return run(type, data);
   });
+  if (!order.payments.some((payment) => payment.id === id)) return nothingTaken(order, request.body);
   if (!isGatewayMethod(request.body.method)) return paymentAnswer(order, id);
   return paymentAnswer(await (isNew ? chargeFirstTime : retryCharge)(order, id, actorOf(request)), id);
 }

@@ -22,6 +22,15 @@ const HANDLERS = new Map(
   ].flatMap(Object.entries),
 );
 
+/**
+ * A terminal may queue a change before it hears of a merge, so that change follows the lines. Anything else
+ * means the order that it names: voiding a merged order must not void the one that it joined.
+ */
+function subjectOf(change, { type, orderId, baseVersion }) {
+  if (type === 'order.open') return null;
+  return baseVersion === undefined ? change.named(orderId) : change.current(orderId);
+}
+
 export const isOrderCommand = (type) => HANDLERS.has(type);
 
 /**
@@ -34,8 +43,7 @@ export function applyCommand(getOrder, command) {
     refuse('command_unknown', `There is no command ${command.type} of version ${command.v}.`);
   }
   const change = new Change(getOrder, command);
-  const order = command.type === 'order.open' ? null : change.current(command.orderId);
-  handler(change, order, command.data ?? {});
+  handler(change, subjectOf(change, command), command.data ?? {});
   for (const draft of change.drafts.values()) {
     if (command.usesReference && draft.reference) draft.usesReference = true;
     conclude(change, draft);

@@ -23,9 +23,13 @@ export class Change {
     return this.drafts.get(orderId) ?? this.original(orderId);
   }
 
+  named(orderId) {
+    return this.find(orderId) ?? refuse('order_not_found', `There is no order ${orderId}.`);
+  }
+
   /** The order, or the one that it was merged into. */
   current(orderId) {
-    const order = this.find(orderId) ?? refuse('order_not_found', `There is no order ${orderId}.`);
+    const order = this.named(orderId);
     return order.mergedInto ? this.current(order.mergedInto) : order;
   }
 

@@ -6,6 +6,7 @@ import { moveStock, wholeLines } from './stock.js';
 import { sendLines } from './tickets.js';
 
 export function requireOpen(order) {
+  if (order.mergedInto) refuse('order_closed', `The order was merged into ${order.mergedInto}.`);
   if (isClosed(order)) refuse('order_closed', `The order is already ${order.status}.`);
 }
 
