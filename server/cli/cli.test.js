@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterEach, beforeEach, expect, test } from 'vitest';
@@ -98,6 +99,17 @@ test('the demo keeps its data when it is killed, and finds its new stand-ins', S
   const { staff } = await apiClient(second.url, token).post('/auth/pin', { terminalId, pin: pins.cashier });
   expect(staff.role).toBe('cashier');
   expect(await second.stop('SIGINT')).toMatchObject({ code: 0 });
+});
+
+test('the demo is not healthy before it has written demo.json', SLOW, async () => {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  launch(['demo'], { PORT: String(port) });
+  const health = async () => (await fetch(`http://127.0.0.1:${port}/health`)).status;
+  await expect.poll(health, { timeout: 90_000, interval: 20 }).toBe(200);
+  expect(JSON.parse(readFileSync(path.join(storage.env.DATA_DIR, 'demo.json'))).url).toContain(`:${port}`);
 });
 
 if (onPostgres) {

@@ -18,10 +18,14 @@ async function listen(app, { host, port, logLevel }) {
   }
 }
 
-/** Starts the server and its jobs. On Ctrl-C or SIGTERM it finishes the requests in hand, then exits. */
-export async function serve(config, { beforeExit } = {}) {
+/**
+ * Starts the server and its jobs. On Ctrl-C or SIGTERM it finishes the requests in hand, then exits.
+ * `setUp({app, url})` may call the API, and `/health` answers 503 until it is done.
+ */
+export async function serve(config, { setUp, beforeExit } = {}) {
   const unlock = await lockDataFolder(config);
   const app = await buildServer({ config });
+  app.runtime.isStarting = true;
   const url = await listen(app, config);
   app.jobs.start();
   if (await app.run(hasPinsUnderAnotherKey)) {
@@ -43,5 +47,7 @@ export async function serve(config, { beforeExit } = {}) {
     process.exit(0);
   }
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
+  await setUp?.({ app, url });
+  app.runtime.isStarting = false;
   return { app, url };
 }
