@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { isCurrency, MAX_AMOUNT } from './money.js';
 import { MAX_QTY } from './orders/model.js';
+import { asciiDigits } from './text.js';
 
 // A custom message is an error code: the app translates it, and the server explains it.
 
@@ -8,7 +9,13 @@ const YEAR_2200_MS = 7_258_118_400_000;
 // PostgreSQL refuses NUL, and half a surrogate pair has no UTF-8 form.
 const storable = (text) => !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 
-export const id = z.string().regex(/^[\w-]{1,64}$/, 'id_invalid');
+// Tills keep orders, lines and items in plain objects, by id.
+const isFreeKey = (key) => !(key in Object.prototype);
+
+export const id = z
+  .string()
+  .regex(/^[\w-]{1,64}$/, 'id_invalid')
+  .refine(isFreeKey, 'id_reserved');
 export const text = (maxLength) =>
   z.string('required').trim().max(maxLength, 'too_long').refine(storable, 'text_invalid');
 export const name = text(120).min(1, 'required');
@@ -22,8 +29,9 @@ export const minorUnits = z
   .int('amount_invalid')
   .min(0, 'amount_negative')
   .max(MAX_AMOUNT, 'amount_too_large');
-export const decimal = z.string('number_invalid').regex(/^\d{1,9}(\.\d{1,10})?$/, 'number_invalid');
-export const stockQty = z.string('number_invalid').regex(/^\d{1,9}(\.\d{1,3})?$/, 'number_invalid');
+const digits = z.string('number_invalid').overwrite((typed) => asciiDigits(typed).replace('٫', '.').trim());
+export const decimal = digits.regex(/^\d{1,9}(\.\d{1,10})?$/, 'number_invalid');
+export const stockQty = digits.regex(/^\d{1,9}(\.\d{1,3})?$/, 'number_invalid');
 export const percent = decimal.refine((value) => Number(value) <= 100, 'percent_range');
 export const rate = decimal.refine((value) => Number(value) > 0, 'rate_invalid');
 export const currency = z.string('required').toUpperCase().refine(isCurrency, 'currency_unknown');

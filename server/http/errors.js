@@ -1,5 +1,6 @@
 import { Refusal } from '@cloud-pos/core/refusal';
 import { isDatabaseOutage } from '../db/outage.js';
+import { explain } from './explanations.js';
 
 const COMMON_STATUSES = {
   invalid_input: 400,
@@ -25,7 +26,7 @@ export function refuseWith(code, message, details) {
 function fieldOf(issue) {
   const path = issue.path.join('.');
   if (/^[a-z_]+$/.test(issue.message)) {
-    return { path, code: issue.message, message: issue.message.replaceAll('_', ' ') };
+    return { path, code: issue.message, message: explain(issue) };
   }
   const isMissing = issue.code === 'invalid_type' && issue.message.endsWith('received undefined');
   return { path, code: isMissing ? 'required' : 'invalid', message: issue.message };

@@ -20,6 +20,7 @@ const BRANCH_FIELDS = [
   'discountLimitPercent',
   'hasGateway',
   'stations',
+  'archivedAt',
 ];
 const PROMOTION_FIELDS = [...NAMED, 'kind', 'value', 'buyQty', 'getQty', 'startsAt', 'endsAt', 'itemIds'];
 const PRINTER_FIELDS = [

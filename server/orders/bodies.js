@@ -2,6 +2,7 @@ import * as field from '@cloud-pos/core/fields';
 import { KITCHEN_STATUSES, MAX_LINES, ORDER_STATUSES } from '@cloud-pos/core/orders/model';
 import * as part from '@cloud-pos/core/orders/schemas';
 import * as z from 'zod';
+import { dayParam } from '../http/days.js';
 import { pageQuery } from '../http/paging.js';
 
 /** `id` makes a repeat harmless. `canPrint`: the caller's terminal prints the tickets that this makes. */
@@ -71,7 +72,7 @@ export const orderFilters = pageQuery.extend({
   customerId: field.id.optional(),
   status: z.enum(ORDER_STATUSES).optional(),
   type: part.orderType.optional(),
-  from: z.iso.date().optional(),
-  to: z.iso.date().optional(),
+  from: dayParam,
+  to: dayParam,
   q: field.text(100).optional(),
 });

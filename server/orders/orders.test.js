@@ -173,3 +173,28 @@ test("an order is out of reach from another branch's staff and from another acco
     await expect(client.post(`/orders/${id}/send`)).rejects.toMatchObject({ status });
   }
 });
+
+test('cash handed over for an order with nothing due comes back whole as change', async () => {
+  const order = await place([line(shop.items.burger)]);
+  const discount = { kind: 'percent', value: '١٠٠' };
+  await shop.manager.post(`/orders/${order.id}/lines/${order.lines[0].id}/discount`, { discount });
+  expect(await shop.cashier.post('/payments', { ...cash(5000), orderId: order.id })).toMatchObject({
+    change: 5000,
+    order: { status: 'paid', payments: [] },
+  });
+});
+
+test('a removed branch takes no new order', async () => {
+  const closing = await createRestaurant(server);
+  await closing.owner.delete(`/branches/${closing.otherBranch.id}`);
+  const body = orderBody([line(closing.items.cola)], { branchId: closing.otherBranch.id });
+  await expect(closing.owner.post('/orders', body)).rejects.toMatchObject({ code: 'reference_unknown' });
+});
+
+test.each([
+  [{ id: 'constructor' }, 'id: is a reserved word'],
+  [{ lines: [{ id: '__proto__', itemId: 'tea', qty: 1 }] }, 'lines.0.id: is a reserved word'],
+  [{ lines: [{ itemId: 'tea', qty: 0 }] }, 'lines.0.qty: must be a whole number from 1 to 999'],
+  [{ payments: [{ amount: 2.5 }] }, 'payments.0.amount: must be a whole number of minor units'],
+  [{ note: 7 }, 'note: a string is required'],
+])('%j is refused in words', (fields, words) => expect(place([], fields)).rejects.toThrow(words));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { branchTerms } from '@cloud-pos/core/menu';
 import { cashCommand } from '@cloud-pos/core/orders/cash';
+import { refuseField } from '@cloud-pos/core/refusal';
 import { inBranch } from './execute.js';
 import { detailsFrom, linesFrom, promotionFrom, tenderFrom } from './inputs.js';
 import { commandRunner, requireSameRequest } from './requests.js';
@@ -21,6 +22,7 @@ export function placeOrder(caller, input, requestHash) {
       requireSameRequest(work.requestHashes.get(orderId), requestHash);
       return existing;
     }
+    if (work.branch.archivedAt) refuseField('branchId', 'reference_unknown', 'This branch was removed.');
     work.requestHashes.set(orderId, requestHash);
     const run = commandRunner(work, orderId, caller);
     let order = await openOrder(work, run, { ...(await detailsFrom(work.menu, input)), source }, lines);
