@@ -41,7 +41,7 @@ function migrationTools(handle) {
   }
 
   async function createTable(table, columns, options = {}) {
-    const { primaryKey = ['id'], indexes = [], unique = [], global = false } = options;
+    const { primaryKey = ['id'], indexes = [], unique = [], global = false, clustered = false } = options;
     let builder = handle.schema.createTable(table);
     for (const column of Object.entries(global ? columns : { accountId: 'text', ...columns })) {
       builder = builder.addColumn(...columnArguments(column));
@@ -50,7 +50,9 @@ function migrationTools(handle) {
       `${table}Key`,
       global ? primaryKey : ['accountId', ...primaryKey],
     );
-    await (isPostgres() ? builder : builder.modifyEnd(sql`strict`)).execute();
+    // SQLite keeps a clustered table's rows in key order, which suits narrow rows that are read in ranges.
+    const layout = clustered ? sql`strict, without rowid` : sql`strict`;
+    await (isPostgres() ? builder : builder.modifyEnd(layout)).execute();
     for (const indexed of indexes) await createIndex(table, indexed, { global });
     for (const indexed of unique) await createIndex(table, indexed, { global, unique: true });
   }

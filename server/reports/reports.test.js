@@ -3,9 +3,11 @@ import { businessDayEndMs, businessDayOf } from '@cloud-pos/core/businessDay';
 import { sum } from '@cloud-pos/core/money';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { inBranch } from '../orders/execute.js';
 import { useBranches } from '../sync/testing/branch.js';
 import { createRestaurant } from '../testing/index.js';
 import { createBusyRestaurant } from './testing.js';
+import { runReport } from './thread.js';
 
 const HOUR_MS = 3_600_000;
 const context = useBranches();
@@ -132,6 +134,15 @@ test('a manager sees only their branches, and a cashier no report', async () => 
   });
   await expect(sales(shop.manager, { branchId: shop.otherBranch.id })).rejects.toMatchObject({ status: 403 });
   await expect(sales(shop.cashier, days)).rejects.toMatchObject({ status: 403 });
+});
+
+test('a report has a connection of its own, so it finishes while a sale holds the branch', async () => {
+  const { owner, branch, items, accountId } = await createRestaurant(context.server);
+  await sell(owner, branch, items.burger);
+  const run = (work) => context.server.run(work, accountId);
+  const read = () => runReport('sales', { branches: [branch], from: '2000-01-01', to: '2100-01-01' });
+  const report = await run(() => inBranch(branch.id, () => run(read)));
+  expect(report.totals).toMatchObject([{ orders: 1, total: 2000 }]);
 });
 
 test('staff are ranked by sales and, apart from that, by orders', async () => {

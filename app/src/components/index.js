@@ -15,7 +15,7 @@ export { Column, Row } from './Row';
 export { Header, Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Sheet } from './Sheet';
-export { EmptyState, ErrorState, Loaded, LoadingState } from './States';
+export { EmptyState, Loaded, LoadingState } from './States';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { TabHeader } from './TabHeader';

@@ -3,6 +3,6 @@ export async function up({ createTable }) {
   await createTable(
     'salesTotals',
     { branchId: 'text', dimension: 'text', period: 'text', key: 'text', count: 'integer', amount: 'integer' },
-    { primaryKey: ['branchId', 'dimension', 'period', 'key'] },
+    { primaryKey: ['branchId', 'dimension', 'period', 'key'], clustered: true },
   );
 }

@@ -1,5 +1,5 @@
 export { ChoiceField, MultiSelectField, Select, SelectField, SwitchField } from './ChoiceFields';
-export { DateField, DateTimeField } from './DateFields';
+export { DateTimeField } from './DateFields';
 export { DateInput } from './DateInput';
 export { Field } from './Field';
 export { AmountField, DecimalField, IntegerField } from './NumberFields';
