@@ -32,7 +32,7 @@ function readingRoutes(app) {
   const list = { summary: "List a branch's or a customer's orders, newest first", querystring: orderFilters };
   app.get('/orders', { rule, schema: list }, ({ caller, query }) => {
     if (!query.branchId && !query.customerId)
-      refuseField('branchId', 'invalid_input', 'Give a branchId or a customerId.');
+      refuseField('branchId', 'required', 'Give a branchId or a customerId.');
     return listOrders(caller, query);
   });
 
