@@ -194,3 +194,9 @@ test('orders from outside share a customer by phone, and keep a number that cann
   });
   expect(await find({})).toEqual({ customer: null, address: null });
 });
+
+test('an email left empty is no email', async () => {
+  const { cashier } = (await openBranch()).shop;
+  const customer = { name: 'Office on Block 4', phone: '5000 1234', email: '' };
+  expect((await cashier.post('/customers', customer)).email).toBeNull();
+});
