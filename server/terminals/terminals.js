@@ -90,16 +90,13 @@ export const pairTerminal = ({ branchId, name, deviceId, releaseTerminalId }) =>
     return { terminalId, token, letter, branchId, name };
   });
 
-/** Refuses a plan with fewer seats than are taken: which till to give up is the owner's choice. */
+/** The most recently seen terminals keep the plan's seats. Returns the others, which are released. */
 export const changePlan = (plan) =>
   transaction(async () => {
     await lockAccount();
-    const excess = (await activeTerminals().execute()).length - (PLANS[plan].maxTerminals ?? Infinity);
-    if (excess > 0) {
-      refuse(
-        'plan_limit',
-        `Too many terminals are paired for the ${plan} plan. Release ${excess} in Settings first.`,
-      );
-    }
+    const terminals = await activeTerminals().orderBy('lastSeenAt', 'desc').execute();
+    const unseated = terminals.slice(PLANS[plan].maxTerminals ?? terminals.length);
+    for (const { id } of unseated) await releaseTerminal(id);
     await setPlan(plan);
+    return unseated;
   });

@@ -58,14 +58,14 @@ test('letters go on past Z', async () => {
   expect(letters.slice(-3)).toEqual(['Z', 'AA', 'AB']);
 });
 
-test('a plan with too few seats is refused until terminals are released', async () => {
+test('a plan with fewer seats releases the terminals unseen longest', async () => {
   const shop = await createRestaurant(server);
-  const { terminalId } = await pair(shop);
-  const downgrade = () => server.run(() => changePlan('starter'), shop.accountId);
-  await expect(downgrade()).rejects.toThrow('Release 1');
-  await shop.owner.delete(`/terminals/${terminalId}`);
-  await downgrade();
-  expect(await shop.cashier.get('/session')).toMatchObject({ plan: 'starter' });
+  server.clock.advance(1000);
+  const newer = await shop.pairTerminal();
+  const released = await server.run(() => changePlan('starter'), shop.accountId);
+  expect(released.map(({ id }) => id)).toEqual([shop.terminal.id]);
+  expect((await shop.owner.get('/terminals')).data.map(({ id }) => id)).toEqual([newer.id]);
+  expect((await shop.owner.get('/session')).plan).toBe('starter');
 });
 
 test('a terminal is released after 30 days unseen, and one in use is not', async () => {

@@ -31,8 +31,6 @@ function subjectOf(change, { type, orderId, baseVersion }) {
   return baseVersion === undefined ? change.named(orderId) : change.current(orderId);
 }
 
-export const isOrderCommand = (type) => HANDLERS.has(type);
-
 /**
  * Applies one command, in the same way on a terminal and on the server.
  * Returns new copies of the orders it changed and the effects to store, or throws a Refusal.

@@ -9,7 +9,9 @@ async function showOrSetPlan(email, typedPlan) {
   const { withAccount } = await import('../withAccount.js');
   const { changePlan } = await import('../../terminals/terminals.js');
   await withAccount(email, async (account) => {
-    if (plan) await changePlan(plan);
+    for (const { name, branchName } of plan ? await changePlan(plan) : []) {
+      console.log(`Released ${name} at ${branchName}: the plan has no seat for it.`);
+    }
     console.log(`${account.email} is on the ${plan ?? account.plan} plan.`);
   });
 }
