@@ -65,6 +65,8 @@ export const RecordList = ({
         rows={rows}
         renderCard={renderCard}
         minCardWidth={minCardWidth}
+        // With no card to focus, a keyboard could not scroll the list.
+        tabIndex={form || onOpen ? undefined : 0}
         onEndReachedThreshold={1}
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
         ListFooterComponent={query.isFetchingNextPage ? LoadingState : null}
