@@ -10,6 +10,7 @@ import {
   take,
   typeAmount,
 } from '../support/paying.js';
+import { cutConnection } from '../support/sync.js';
 
 const nextOutcome = ({ gatewayUrl }, outcome) =>
   fetch(`${gatewayUrl}/next`, {
@@ -104,7 +105,7 @@ export default [
     role: 'cashier',
     async show(till, stage) {
       await startPaying(till, await lunch(stage));
-      await till.setOffline(true);
+      await cutConnection(till);
       await chooseMethod(till, 'wallet');
       await till.text('payment.needsConnection').waitFor();
     },
