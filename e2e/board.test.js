@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { cartLine, orderCard, ringItem, startingWith, startOrder, storedOrders } from './support/ordering.js';
+import {
+  cartLine,
+  leaveEditor,
+  orderCard,
+  payExactCash,
+  tillInEditor,
+  ringItem,
+  startingWith,
+  startOrder,
+  storedOrders,
+} from './support/ordering.js';
 import { useStage } from './support/useStage.js';
 
 const stage = useStage();
@@ -43,6 +53,25 @@ test('a card appears live, is marked ready and handed over, and is then in Histo
 
   await till.tab('board.history').click();
   await till.text(/#1/).first().waitFor();
+});
+
+test('a long board and a long menu still draw only what is in view after they were hidden', async () => {
+  const shop = await stage.createShop();
+  for (let count = 0; count < 100; count += 1) {
+    await shop.owner.post('/items', { categoryId: shop.category.id, name: `Dish ${count}`, price: 1000 });
+    await place(shop, ['cola']);
+  }
+  const { till } = await tillInEditor(stage, { shop });
+  for (let sale = 0; sale < 2; sale += 1) {
+    await ringItem(till, 'Cola');
+    await payExactCash(till);
+    await till.button('payment.receipt.skip').click();
+  }
+  await ringItem(till, 'Cola');
+  expect(await till.page.getByTestId('item-card').count()).toBeLessThan(60);
+  await leaveEditor(till);
+  await orderCard(till, '#1').first().waitFor();
+  expect(await till.page.getByTestId('order-card').count()).toBeLessThan(60);
 });
 
 test('a till in the middle of another order hears that one is ready', async () => {
