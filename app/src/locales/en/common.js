@@ -98,6 +98,8 @@ export default {
     too_long: 'This is too long.',
     text_invalid: 'This has characters that cannot be saved.',
     id_invalid: 'Choose one.',
+    id_reserved: 'This name is reserved. Choose another.',
+    starting: 'The server is still starting. Try again in a moment.',
     amount_invalid: 'Type an amount, with a point before the decimals.',
     amount_negative: 'The amount cannot be below zero.',
     amount_too_large: 'The amount is too large.',
