@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { barcodeVideo } from './support/barcodeVideo.js';
 import { cartLine, chooseAction, itemCard, ringItem, tillInEditor } from './support/ordering.js';
 import { useStage } from './support/useStage.js';
@@ -14,9 +14,7 @@ const video = join(folder, 'barcode.y4m');
 writeFileSync(video, barcodeVideo(WATER_UPC));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-const stage = useStage({
-  browserArgs: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`],
-});
+const stage = useStage();
 
 const shownCount = (till) =>
   expect.poll(() => till.page.getByTestId('item-card').filter({ visible: true }).count());
@@ -61,12 +59,22 @@ test('a keyboard-style scanner rings an item whatever has the focus, and presses
   await cartLine(till, 'Water').getByText('0.750').waitFor();
 });
 
-test('the camera reads a barcode once, with nothing fetched from outside', async () => {
-  const { till } = await tillInEditor(stage, { permissions: ['camera'] });
-  await till.button('editor.scan.title').click();
-  await cartLine(till, 'Water').waitFor();
-  await ringItem(till, 'Cola');
-  await cartLine(till, 'Water').getByText('0.250').waitFor();
+describe('with a camera', () => {
+  const cameraStage = useStage({
+    browserArgs: [
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${video}`,
+    ],
+  });
+
+  test('the camera reads a barcode once, with nothing fetched from outside', async () => {
+    const { till } = await tillInEditor(cameraStage, { permissions: ['camera'] });
+    await till.button('editor.scan.title').click();
+    await cartLine(till, 'Water').waitFor();
+    await ringItem(till, 'Cola');
+    await cartLine(till, 'Water').getByText('0.250').waitFor();
+  });
 });
 
 test('when the camera is denied, the barcode is typed', async () => {
