@@ -43,6 +43,30 @@ test('acceptance 1: a new account is held in onboarding until it has a brand, br
   });
 });
 
+test('an owner goes back through onboarding and corrects the currency and the tax rate', async () => {
+  const device = await stage.openDevice();
+  const owner = await ownerClient(await signUp(device));
+  await completeSteps(device, ['brand', 'branch', 'taxRate']);
+  const move = async (button, step) => {
+    await device.button(button).click();
+    await device.heading(`onboarding.title.${step}`).waitFor();
+  };
+
+  await move('common.back', 'taxRate');
+  await move('common.back', 'branch');
+  await pick(device, 'onboarding.currency', /^BHD/);
+  await move('common.continue', 'taxRate');
+  expect(await device.field('onboarding.taxPercent').inputValue()).toBe('5');
+  await device.field('onboarding.taxPercent').fill('10');
+  await move('common.continue', 'ownerPin');
+
+  const taxRates = (await owner.get('/tax-rates')).data;
+  expect(taxRates).toMatchObject([{ percent: '10' }]);
+  expect((await owner.get('/branches')).data).toMatchObject([
+    { name: 'Salmiya', currency: 'BHD', taxRateIds: [taxRates[0].id] },
+  ]);
+});
+
 test('an owner can start from the sample menu, add a cashier, and use the back office unpaired', async () => {
   const device = await stage.openDevice({ language: 'ar', size: '960x600' });
   const owner = await ownerClient(await signUp(device));

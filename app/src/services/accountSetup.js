@@ -7,26 +7,36 @@ async function listAll(route, params) {
   return next ? [...data, ...(await listAll(route, { ...params, cursor: next }))] : data;
 }
 
-/** `{missing, hasCashier, brands, branches}`. The server says which steps remain, so set-up resumes anywhere. */
+/** `{missing, hasCashier, brands, branches, taxRates}`. The server says which steps remain, so set-up resumes anywhere. */
 export const setupQuery = {
   queryKey: ['accountSetup'],
   async queryFn() {
-    const [{ onboarding }, brands, branches] = await Promise.all([
+    const [{ onboarding }, brands, branches, taxRates] = await Promise.all([
       refreshSession(),
       listAll('/brands'),
       listAll('/branches'),
+      listAll('/tax-rates'),
     ]);
-    return { ...onboarding, brands, branches };
+    return { ...onboarding, brands, branches, taxRates };
   },
 };
 
 // Reloads after a failure too, since a step whose answer was lost may have been saved.
 const step = (save) => (values) => save(values).finally(() => queryClient.fetchQuery(setupQuery));
 
-export const addBrand = step((brand) => api.post('/brands', brand));
-export const addBranch = step((branch) => api.post('/branches', branch));
-export const addTaxRate = step(async ({ branch, ...taxRate }) => {
-  const { id } = (await api.post('/tax-rates', taxRate)).data;
+/** `saved` is the record of a step that the owner has come back to. */
+const store = async (route, saved, { id, ...values }) =>
+  (await (saved ? api.patch(`${route}/${saved.id}`, values) : api.post(route, { id, ...values }))).data;
+
+export const setFirstBrand = step(({ saved, ...brand }) => store('/brands', saved, brand));
+export const setFirstBranch = step(async ({ saved, ...branch }) => {
+  if (!saved || saved.currency === branch.currency) return store('/branches', saved, branch);
+  // A branch keeps its currency. This one has no menu yet, so another takes its place.
+  await api.post('/branches', { ...branch, taxRateIds: saved.taxRateIds });
+  return api.delete(`/branches/${saved.id}`);
+});
+export const setFirstTaxRate = step(async ({ saved, branch, ...taxRate }) => {
+  const { id } = await store('/tax-rates', saved, taxRate);
   await api.patch(`/branches/${branch.id}`, { taxRateIds: [id] });
 });
 export const setOwnerPin = step(({ pin, name }) => api.put('/account/pin', { pin, name }));

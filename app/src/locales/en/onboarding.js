@@ -26,6 +26,7 @@ export default {
   yourName: 'Your name',
   pinAgain: 'PIN again',
   category: 'Category',
+  categoryHint: 'Such as Mains or Drinks',
   itemName: 'Item name',
   price: 'Price',
   station: 'Prepared at',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from 'react-native-paper';
 import { StyleSheet, View } from 'react-native';
@@ -17,9 +18,16 @@ const NAMES = Object.keys(STEPS);
 
 const Onboarding = ({ setup }) => {
   const { t } = useTranslation();
-  const name = NAMES.find((step) => setup.missing.includes(step));
+  const [revisited, setRevisited] = useState(null);
+  const reached = NAMES.findIndex((step) => setup.missing.includes(step));
+  const index = revisited ?? reached;
+  const name = NAMES[index];
   const Step = STEPS[name];
-  const number = NAMES.indexOf(name) + 1;
+  const number = index + 1;
+  const moves = {
+    onBack: index > 0 && (() => setRevisited(index - 1)),
+    onSaved: () => setRevisited(index + 1 < reached ? index + 1 : null),
+  };
   const position = t('onboarding.position', { number, total: NAMES.length });
   const progress = (
     <Column gap="sm">
@@ -33,7 +41,7 @@ const Onboarding = ({ setup }) => {
   );
   return (
     <AuthPage above={progress} title={t(`onboarding.title.${name}`)} subtitle={t(`onboarding.hint.${name}`)}>
-      <Step setup={setup} />
+      <Step setup={setup} moves={moves} />
     </AuthPage>
   );
 };

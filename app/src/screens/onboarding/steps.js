@@ -18,16 +18,16 @@ import {
 } from '../../components/form';
 import { currencyOptions, deviceTimeZone, timeZoneOptions } from '../../components/form/placeOptions';
 import {
-  addBranch,
-  addBrand,
   addFirstItem,
   addSampleMenu,
-  addTaxRate,
+  setFirstBranch,
+  setFirstBrand,
+  setFirstTaxRate,
   setOwnerPin,
 } from '../../services/accountSetup';
 import { newId } from '../../services/ids';
 import { showError } from '../../services/toasts';
-import { useSession } from '../../stores/sessionStore';
+import { currentUser, useSession } from '../../stores/sessionStore';
 import { PinField } from '../auth/CredentialFields';
 
 const branchForm = branchSchema.pick({ name: true, currency: true, timezone: true });
@@ -37,26 +37,45 @@ const pinForm = ownerPinSchema
 const itemForm = itemSchema.pick({ name: true, price: true, station: true }).extend({ category: name });
 
 /** One id for the life of the step, so that trying again cannot make the record twice. */
-function useStep(schema, defaults, save) {
+function useStep({ onBack, onSaved }, schema, defaults, save) {
   const { t } = useTranslation();
   const [id] = useState(newId);
   const form = useZodForm(schema, defaults);
-  const submit = submitWith(form, (values) => save({ id, ...values }));
+  const submit = submitWith(form, (values) => save({ id, ...values }).then(onSaved));
   const next = (
-    <Button
-      size="medium"
-      label={t('common.continue')}
-      loading={form.formState.isSubmitting}
-      onPress={submit}
-    />
+    <Row gap="md">
+      {onBack && (
+        <Button
+          size="medium"
+          variant="outline"
+          icon="arrow-back"
+          label={t('common.back')}
+          disabled={form.formState.isSubmitting}
+          onPress={onBack}
+        />
+      )}
+      <Button
+        size="medium"
+        label={t('common.continue')}
+        loading={form.formState.isSubmitting}
+        onPress={submit}
+        style={styles.wide}
+      />
+    </Row>
   );
   return { field: { control: form.control, onSubmitEditing: submit }, control: form.control, next };
 }
 
-export const BrandStep = () => {
+export const BrandStep = ({ setup, moves }) => {
+  const [saved] = setup.brands;
   const { t } = useTranslation();
   const businessName = useSession((session) => session.account.name);
-  const { field, next } = useStep(brandSchema, { name: businessName, nameAr: null }, addBrand);
+  const { field, next } = useStep(
+    moves,
+    brandSchema,
+    saved ?? { name: businessName, nameAr: null },
+    (brand) => setFirstBrand({ ...brand, saved }),
+  );
   return (
     <>
       <TextField {...field} name="name" label={t('onboarding.brandName')} />
@@ -72,14 +91,16 @@ export const BrandStep = () => {
   );
 };
 
-export const BranchStep = ({ setup }) => {
+export const BranchStep = ({ setup, moves }) => {
+  const [saved] = setup.branches;
   const { t, i18n } = useTranslation();
   const currencies = useMemo(() => currencyOptions(i18n.language), [i18n.language]);
   const [timeZones] = useState(() => timeZoneOptions());
   const { field, control, next } = useStep(
+    moves,
     branchForm,
-    { name: '', currency: null, timezone: deviceTimeZone() },
-    (branch) => addBranch({ ...branch, brandId: setup.brands[0].id }),
+    saved ?? { name: '', currency: null, timezone: deviceTimeZone() },
+    (branch) => setFirstBranch({ ...branch, saved, brandId: setup.brands[0].id }),
   );
   return (
     <>
@@ -105,12 +126,14 @@ export const BranchStep = ({ setup }) => {
   );
 };
 
-export const TaxStep = ({ setup }) => {
+export const TaxStep = ({ setup, moves }) => {
+  const [saved] = setup.taxRates;
   const { t } = useTranslation();
   const { field, control, next } = useStep(
+    moves,
     taxRateSchema,
-    { name: t('onboarding.defaultTaxName'), percent: '0', inclusive: false },
-    (taxRate) => addTaxRate({ ...taxRate, branch: setup.branches[0] }),
+    saved ?? { name: t('onboarding.defaultTaxName'), percent: '0', inclusive: false },
+    (taxRate) => setFirstTaxRate({ ...taxRate, saved, branch: setup.branches[0] }),
   );
   return (
     <>
@@ -130,9 +153,15 @@ export const TaxStep = ({ setup }) => {
   );
 };
 
-export const OwnerPinStep = () => {
+export const OwnerPinStep = ({ setup, moves }) => {
+  const savedName = useSession((session) => currentUser(session).name);
   const { t } = useTranslation();
-  const { field, next } = useStep(pinForm, { name: t('common.role.admin'), pin: '', again: '' }, setOwnerPin);
+  const { field, next } = useStep(
+    moves,
+    pinForm,
+    { name: setup.missing.includes('ownerPin') ? t('common.role.admin') : savedName, pin: '', again: '' },
+    setOwnerPin,
+  );
   return (
     <>
       <TextField {...field} name="name" label={t('onboarding.yourName')} />
@@ -145,18 +174,15 @@ export const OwnerPinStep = () => {
   );
 };
 
-export const MenuStep = ({
-  setup: {
-    branches: [branch],
-  },
-}) => {
+export const MenuStep = ({ setup, moves }) => {
+  const [branch] = setup.branches;
   const { t } = useTranslation();
   const sample = useMutation({
     mutationFn: () => addSampleMenu(branch),
     onError: (error) => showError(error),
   });
   const defaults = { category: '', name: '', price: null, station: t('onboarding.defaultStation') };
-  const { field, next } = useStep(itemForm, defaults, (item) => addFirstItem({ ...item, branch }));
+  const { field, next } = useStep(moves, itemForm, defaults, (item) => addFirstItem({ ...item, branch }));
   return (
     <>
       <Row gap="md" style={styles.pair}>
@@ -170,7 +196,13 @@ export const MenuStep = ({
         />
       </Row>
       <Row gap="md" style={styles.pair}>
-        <TextField {...field} name="category" label={t('onboarding.category')} style={styles.wide} />
+        <TextField
+          {...field}
+          name="category"
+          label={t('onboarding.category')}
+          hint={t('onboarding.categoryHint')}
+          style={styles.wide}
+        />
         <TextField
           {...field}
           nullable
