@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* The font otherwise draws smaller digits next to Arabic letters than it does in amounts. */
+      * {
+        font-feature-settings: 'locl' 0 !important;
+      }
     </style>
   </head>
   <body>

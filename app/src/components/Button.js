@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    minWidth: sizes.touch,
+    minWidth: 88,
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
   },

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { I18nManager, StyleSheet, Text } from 'react-native';
 import { inks } from '../styles/palette';
 
-const POINTS_ALONG_THE_LINE = /^(arrow|chevron|caret)-(back|forward|undo|redo)|^log-(in|out)|^send/;
+const POINTS_ALONG_THE_LINE = /^(arrow|chevron|caret)-(back|forward|undo|redo)|^log-(in|out)|^return-|^send/;
 const boxes = {};
 const boxOf = (size) =>
   (boxes[size] ??= StyleSheet.create({

@@ -30,7 +30,15 @@ export const ListRow = ({ label, detail, icon, selected, destructive, disabled, 
         ) : null}
       </View>
       {children}
-      {selected && <Icon name="checkmark" color={ink} />}
+      {props.role === 'checkbox' ? (
+        <Icon
+          name={selected ? 'checkbox' : 'square-outline'}
+          size={22}
+          color={selected ? ink : 'secondary'}
+        />
+      ) : (
+        selected && <Icon name="checkmark" color={ink} />
+      )}
     </Touchable>
   );
 };

@@ -8,7 +8,7 @@ export default {
   undo: 'تراجع',
   readyNow: 'الطلب {{order}} جاهز',
   markReady: {
-    action: 'تم التجهيز',
+    action: 'تأكيد التجهيز',
     done: 'تم تجهيز الطلب {{order}}',
   },
   handOver: {

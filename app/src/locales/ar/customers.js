@@ -32,7 +32,7 @@ export default {
       earned: 'مكتسبة',
       redeemed: 'مستبدلة',
       returned: 'معادة إلى الرصيد',
-      refunded: 'مخصومة بسبب استرجاع',
+      refunded: 'مخصومة بسبب استرداد',
     },
   },
   picker: {

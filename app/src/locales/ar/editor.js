@@ -23,7 +23,7 @@ export default {
   },
   send: 'إرسال للمطبخ',
 
-  fire: 'إرسال المعلّق',
+  fire: 'إرسال المؤجَّل',
 
   exactCash: 'نقدًا بالضبط',
   pay: 'دفع',
@@ -31,7 +31,7 @@ export default {
   splitDone: 'هذا هو الطلب الجديد. بقية الأصناف في الطلب {{order}}.',
   ask: {
     dineIn: 'اختر الطاولة',
-    driveThru: 'صف السيارة',
+    driveThru: 'أضف وصف السيارة',
     pickup: 'حدّد وقت الاستلام',
     delivery: 'اختر العميل والعنوان',
   },
@@ -39,7 +39,7 @@ export default {
     title: 'نوع الطلب والملاحظة',
     type: 'النوع',
     vehicle: 'السيارة',
-    vehicleExample: 'دفع رباعي أبيض',
+    vehicleExample: 'مثال: سيارة بيضاء صغيرة',
     pickupAt: 'وقت الاستلام',
     inMinutes: 'بعد {{minutes}} دقيقة',
     addressNext: 'في الخطوة التالية تختار العميل والعنوان.',
@@ -54,7 +54,7 @@ export default {
     openHint: 'لتعديل الكمية أو الملاحظة أو الخصم',
     qty: 'الكمية',
     note: 'ملاحظة',
-    noteExample: 'بدون بصل',
+    noteExample: 'مثال: بدون بصل',
     discount: 'الخصم',
     discountKind: 'نوع الخصم',
     by: {
@@ -63,8 +63,8 @@ export default {
     },
     discountLimit: 'ما يزيد على {{percent}}% يحتاج إلى مدير.',
     discounted: 'خصم {{amount}}',
-    held: 'معلّق',
-    hold: 'تعليق',
+    held: 'مؤجَّل',
+    hold: 'تأجيل الإرسال',
     holdHint: 'يصل إلى المطبخ عندما ترسله، أو عند الدفع.',
     fire: 'إرسال هذا الصنف الآن',
     sentNotice: 'أُرسل هذا الصنف. لتغييره، ألغِه ثم أضفه من جديد.',
@@ -72,7 +72,7 @@ export default {
   soldOut: {
     title: 'الأصناف النافدة',
     badge: 'نفد',
-    mark: 'نفد الصنف',
+    mark: 'تسجيل نفاد الصنف',
     undo: 'إعادته للبيع',
     notice: 'هذا الصنف محدَّد كنافد على كل الأجهزة.',
   },
@@ -83,7 +83,7 @@ export default {
     noCamera: 'الكاميرا غير مسموح بها أو غير متاحة. اكتب الباركود بدلًا من مسحه.',
   },
   promotion: {
-    title: 'عرض',
+    title: 'العروض',
     apply: 'تطبيق عرض',
     remove: 'إزالة العرض',
     none: 'لا توجد عروض سارية',

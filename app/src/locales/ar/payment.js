@@ -1,5 +1,5 @@
 export default {
-  title: 'دفع {{order}}',
+  title: 'دفع الطلب {{order}}',
   amountDue: 'المبلغ المستحق',
   method: 'طريقة الدفع',
   received: 'المستلم',
@@ -10,7 +10,7 @@ export default {
   rounding: 'تقريب النقد',
   givenBack: 'مبلغ مُعاد',
   reference: 'المرجع',
-  referenceHint: 'مرجع القسيمة أو المنصة (اختياري)',
+  referenceHint: 'رقم إيصال الجهاز أو مرجع المنصة (اختياري)',
   closeOrder: 'إغلاق الطلب',
   take: {
     cash: 'استلام {{amount}} نقدًا',

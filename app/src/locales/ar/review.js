@@ -20,7 +20,7 @@ export default {
     changes_missing: 'تعديلات مفقودة',
   },
   explain: {
-    cancelled_outside: 'ألغت {{name}} هذا الطلب بعد تسليمه أو دفعه هنا. استرجعه أو ألغه إن لزم.',
+    cancelled_outside: 'ألغت {{name}} هذا الطلب بعد تسليمه أو دفعه هنا. استردّه أو ألغه إن لزم.',
     overpaid: 'دُفع للطلب {{amount}} فوق إجماليه. أعد المبلغ إلى العميل.',
     paid_after_void: 'استُلم {{amount}} لطلب كان قد أُلغي. أعد المبلغ إلى العميل.',
     payment_unconfirmed: 'لم تؤكد بوابة الدفع إن كانت قد خصمت {{amount}}.',

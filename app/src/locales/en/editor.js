@@ -35,7 +35,7 @@ export default {
     title: 'Order type and note',
     type: 'Type',
     vehicle: 'Vehicle',
-    vehicleExample: 'White SUV',
+    vehicleExample: 'e.g. white SUV',
     pickupAt: 'Pickup time',
     inMinutes: 'In {{minutes}} min',
     addressNext: 'Next, you choose the customer and the address.',
@@ -50,7 +50,7 @@ export default {
     openHint: 'Changes the quantity, note or discount',
     qty: 'Quantity',
     note: 'Note',
-    noteExample: 'No onion',
+    noteExample: 'e.g. no onion',
     discount: 'Discount',
     discountKind: 'Discount by',
     by: {

@@ -7,7 +7,7 @@ import { sizes, space } from '../../styles/tokens';
 
 /** While its ticket is cooking, a tap marks the line ready and another takes that back. */
 export const TicketLine = ({ order, line, ticketStatus, onTicketPress }) => {
-  const { nameOf } = useLanguage();
+  const { nameOf, isRtl } = useLanguage();
   const isCancelled = ticketStatus === 'cancelled';
   const isAtPass = ticketStatus === 'ready';
   const isStruck = isCancelled || (isAtPass ? line.kitchenStatus === 'served' : isCooked(line));
@@ -25,7 +25,7 @@ export const TicketLine = ({ order, line, ticketStatus, onTicketPress }) => {
         bold
         size="title"
         color={isStruck ? 'kitchenMuted' : 'kitchenText'}
-        style={isStruck && styles.struck}
+        style={[isRtl ? styles.rtl : styles.ltr, isStruck && styles.struck]}
       >
         {title}
       </Text>
@@ -50,5 +50,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.xs,
   },
+  // The quantity leads the line even where the dish is named in the other script.
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -31,7 +31,10 @@ const StationField = ({ control, brandId }) => {
       />
       {stations.length > 0 && (
         <PillRow
-          options={stations.map(({ name }) => ({ value: name, label: name }))}
+          options={[
+            ...stations.map(({ name }) => ({ value: name, label: name })),
+            { value: null, label: t('menu.items.noStation') },
+          ]}
           value={field.value}
           onChange={field.onChange}
         />

@@ -33,6 +33,7 @@ const Items = ({ branch, branches, categories }) => {
   const [categoryId, setCategoryId] = useState(null);
   const { data: taxRates = [] } = useAllRecords('/tax-rates');
   const { brandId } = branch;
+  const { data: stations = [] } = useAllRecords('/stations', { brandId });
   const categoryOptions = categories.map((category) => ({ value: category.id, label: nameOf(category) }));
 
   const row = (item) => {
@@ -55,10 +56,12 @@ const Items = ({ branch, branches, categories }) => {
   };
 
   const blank = {
-    ...{ name: '', nameAr: null, price: null, currency: branch.currency, station: null, barcode: null },
+    ...{ name: '', nameAr: null, price: null, currency: branch.currency, barcode: null },
     ...{ imageUrl: null, modifierGroupIds: [], stockItemId: null, stockQtyPerUnit: '1', branchSettings: [] },
     categoryId: categoryId ?? categories[0].id,
     taxRateId: taxRates.find(({ id }) => id === branch.taxRateIds?.[0])?.id ?? null,
+    // A dish left without a station would never reach the kitchen.
+    station: stations.length === 1 ? stations[0].name : null,
     sort: null,
     active: true,
   };

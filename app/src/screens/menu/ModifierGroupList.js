@@ -87,7 +87,7 @@ const GroupFields = ({ form: { control, trigger }, ...place }) => {
 
   return (
     <>
-      <NameFields control={control} label={t('menu.modifiers.name')} />
+      <NameFields control={control} label={t('menu.modifiers.name')} hint={t('menu.modifiers.nameHint')} />
       <FieldRow>
         <IntegerField
           control={control}

@@ -20,7 +20,9 @@ const PayingOrder = ({ order, navigation }) => {
   const { t } = useTranslation();
   const { isWide, isPhone, isShort } = useLayout();
   const menu = useTill((till) => till.menu);
-  const [currency, setCurrency] = useState(order.currency);
+  // A foreign currency holds for one payment, so the next guest's notes are not counted in it.
+  const [chosen, setChosen] = useState(null);
+  const currency = chosen?.paid === order.paid ? chosen.currency : order.currency;
   const [split, setSplit] = useState(null);
   const [sheet, setSheet] = useState(null);
   const paying = usePaying(order);
@@ -35,7 +37,7 @@ const PayingOrder = ({ order, navigation }) => {
     <PillRow
       options={currencies.map((code) => ({ value: code, label: code }))}
       value={exchange.currency}
-      onChange={setCurrency}
+      onChange={(code) => setChosen({ currency: code, paid: order.paid })}
       style={!isPhone && styles.currencies}
     />
   );

@@ -20,7 +20,7 @@ const looksOf = (categories) =>
   new Map(
     categories.map(({ id, icon }, index) => [
       id,
-      { tone: TONES[index % TONES.length], icon: `${icon ?? 'pricetag'}-outline` },
+      { tone: TONES[index % TONES.length], icon: `${icon ?? 'restaurant'}-outline` },
     ]),
   );
 

@@ -41,7 +41,7 @@ export const VoidSheet = ({ lineId, onClose }) => {
 
   const footer = (
     <>
-      <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
+      <Button variant="outline" label={t('common.back')} onPress={onClose} />
       <Button
         variant="danger"
         label={t(line ? 'editor.void.line' : 'editor.void.order')}
