@@ -7,9 +7,8 @@ const LEFT_TO_RIGHT_MARK = Platform.OS === 'android' ? '\u200e' : '';
 
 /** For phone numbers, addresses, references and figures, which keep their order in Arabic. */
 export const LtrText = ({ style, children, ...props }) => (
-  <Text {...props} style={[styles.ltr, style]}>
-    {LEFT_TO_RIGHT_MARK}
-    {children}
+  <Text {...props} style={style ? [styles.ltr, style] : styles.ltr}>
+    {LEFT_TO_RIGHT_MARK ? [LEFT_TO_RIGHT_MARK, children] : children}
   </Text>
 );
 

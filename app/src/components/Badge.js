@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { grounds } from '../styles/palette';
 import { radius, space, tones } from '../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export const Badge = ({ label, icon, tone = 'neutral', style, ...props }) => (
+export const Badge = memo(({ label, icon, tone = 'neutral', style, ...props }) => (
   <View
     style={[styles.badge, grounds[tones[tone].ground], tone === 'alert' && styles.count, style]}
     {...props}
@@ -14,7 +15,7 @@ export const Badge = ({ label, icon, tone = 'neutral', style, ...props }) => (
       {label}
     </Text>
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   badge: {

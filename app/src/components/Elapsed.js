@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useClock } from '../hooks/useClock';
+import { useLanguage } from '../hooks/useLanguage';
 import { Text } from './Text';
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -14,7 +14,7 @@ function inWords(t, minutes) {
 
 /** The time since `since`, as "12 min", or as "12:05" with `clock`. Only this text redraws. */
 export const Elapsed = ({ since, clock, ...props }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const steps = useClock((nowMs) => Math.max(0, Math.floor((nowMs - since) / (clock ? 1000 : 60_000))));
   return (
     <Text {...props}>

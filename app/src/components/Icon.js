@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { I18nManager, StyleSheet, Text } from 'react-native';
+import { I18nManager, StyleSheet } from 'react-native';
 import { inks } from '../styles/palette';
+import { PlainText } from './PlainText';
 
 const POINTS_ALONG_THE_LINE = /^(arrow|chevron|caret)-(back|forward|undo|redo)|^log-(in|out)|^return-|^send/;
 const boxes = {};
@@ -11,7 +12,7 @@ const boxOf = (size) =>
 
 /** An Ionicons glyph, drawn as bare text because the font is loaded before the first screen. */
 export const Icon = ({ name, size = 20, color = 'text', style }) => (
-  <Text
+  <PlainText
     aria-hidden
     allowFontScaling={false}
     style={[
@@ -23,7 +24,7 @@ export const Icon = ({ name, size = 20, color = 'text', style }) => (
     ]}
   >
     {String.fromCodePoint(Ionicons.glyphMap[name] ?? Ionicons.glyphMap['ellipse-outline'])}
-  </Text>
+  </PlainText>
 );
 
 const styles = StyleSheet.create({

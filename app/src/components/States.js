@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { errorText } from '../services/toasts';
 import { grounds } from '../styles/palette';
-import { radius, space } from '../styles/tokens';
+import { colors, radius, space } from '../styles/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,7 +30,7 @@ export const LoadingState = () => {
   const { t } = useTranslation();
   return (
     <View style={styles.state}>
-      <ActivityIndicator size={32} aria-label={t('common.loading')} />
+      <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
     </View>
   );
 };

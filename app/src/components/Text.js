@@ -1,15 +1,17 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { inks } from '../styles/palette';
 import { fonts, typeScale } from '../styles/tokens';
+import { PlainText } from './PlainText';
 
 /** `size` names a step of the type scale, `color` a token, and `align` is start, center or end. */
-export const Text = ({ size = 'body', color = 'text', bold, align = 'start', style, ...props }) => (
-  <NativeText
+export const Text = memo(({ size = 'body', color = 'text', bold, align = 'start', style, ...props }) => (
+  <PlainText
     maxFontSizeMultiplier={1.4}
     {...props}
     style={[bold ? styles.bold : styles.regular, styles[size], styles[align], inks[color], style]}
   />
-);
+));
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,5 +1,6 @@
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { haptics } from '../services/haptics';
+import { PlainPressable } from './PlainPressable';
 
 const TOGGLED = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
 const STATE_BY_ROLE = {
@@ -11,7 +12,7 @@ const STATE_BY_ROLE = {
 
 /** The base of every control: a role, a label, a pressed look and a haptic tick. `onPress` gets no event. */
 export const Touchable = ({ role = 'button', label, selected, onPress, style, pressedStyle, ...props }) => (
-  <Pressable
+  <PlainPressable
     role={role}
     aria-label={label}
     {...(selected !== undefined && { [STATE_BY_ROLE[role] ?? TOGGLED]: selected })}

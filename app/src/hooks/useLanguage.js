@@ -1,12 +1,25 @@
 import { localName } from '@cloud-pos/core/text';
-import { useTranslation } from 'react-i18next';
+import i18next from 'i18next';
+import { useSyncExternalStore } from 'react';
 
-const describe = (language, direction) => ({
-  language,
-  direction,
-  isRtl: direction === 'rtl',
-  nameOf: (record) => localName(record, language),
-});
+function describe(language, direction) {
+  const fixedTexts = {};
+  const translate = (key, values) => i18next.t(key, { lng: language, ...values });
+  return {
+    language,
+    direction,
+    isRtl: direction === 'rtl',
+    nameOf: (record) => localName(record, language),
+    t: (key, values) => (values ? translate(key, values) : (fixedTexts[key] ??= translate(key))),
+  };
+}
 const LANGUAGES = { en: describe('en', 'ltr'), ar: describe('ar', 'rtl') };
 
-export const useLanguage = () => LANGUAGES[useTranslation().i18n.language];
+function subscribe(listener) {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+const current = () => LANGUAGES[i18next.language];
+
+/** Its `t` is for what a list draws many of: useTranslation copies the whole of i18next for each user. */
+export const useLanguage = () => useSyncExternalStore(subscribe, current);

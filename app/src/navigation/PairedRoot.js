@@ -8,7 +8,7 @@ import PinEntry from '../screens/auth/PinEntry';
 import { signOut } from '../services/session/staff';
 import { useSession } from '../stores/sessionStore';
 import { useTill } from '../stores/tillStore';
-import { preloadScreens } from './routes';
+import { preloadScreens, preloadTab } from './routes';
 import { SignedInNavigator } from './SignedInNavigator';
 
 const BranchNotLoaded = () => {
@@ -28,16 +28,19 @@ export const PairedRoot = () => {
   const staffId = useSession((session) => session.staff?.id);
   const ready = useTill((till) => till.ready);
   const offline = useTill((till) => till.connection === 'offline');
+  const isAwaited = Boolean(staffId) && !ready;
   useEffect(() => {
-    preloadScreens();
-  }, []);
+    // While someone waits for the first screen, the others would only hold it up.
+    if (isAwaited) preloadTab(useSession.getState().lastTab);
+    else preloadScreens();
+  }, [isAwaited]);
 
   return (
     <TillGuard>
       <SyncBanner />
       {!staffId && <PinEntry />}
       {staffId && ready && <SignedInNavigator key={staffId} />}
-      {staffId && !ready && (offline ? <BranchNotLoaded /> : <LoadingState />)}
+      {isAwaited && (offline ? <BranchNotLoaded /> : <LoadingState />)}
     </TillGuard>
   );
 };

@@ -57,8 +57,8 @@ export const SignedInNavigator = () => {
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
-        {PAGES.map(({ name, screen }) => (
-          <Stack.Screen key={name} name={name} component={screen} layout={screenLayout} />
+        {PAGES.map(({ name, screen, ...options }) => (
+          <Stack.Screen key={name} name={name} component={screen} layout={screenLayout} options={options} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -51,17 +51,24 @@ export const TABS = [
 ];
 
 export const PAGES = [
-  { name: 'OrderEditor', screen: lazyScreen(() => import('../screens/editor/OrderEditor')) },
+  // It redraws little, and waking it after every receipt would cost more than leaving it awake.
+  {
+    name: 'OrderEditor',
+    staysAwake: true,
+    screen: lazyScreen(() => import('../screens/editor/OrderEditor')),
+  },
   { name: 'Payment', screen: lazyScreen(() => import('../screens/payment/TakePayment')) },
   { name: 'Receipt', screen: lazyScreen(() => import('../screens/payment/ReceiptStep')) },
   { name: 'OrderDetail', screen: lazyScreen(() => import('../screens/history/OrderDetail')) },
   { name: 'Review', screen: lazyScreen(() => import('../screens/review/NeedsReview')) },
 ];
 
+// A screen that fails here is fetched again, with a message, when it is opened.
+const preload = ({ screen }) => screen.preload().catch(() => {});
+
+export const preloadTab = (tabName) => preload(TABS.find(({ name }) => name === tabName) ?? TABS[0]);
+
 /** Fetches every screen, the selling ones first, so that none is missing when the connection drops. */
 export async function preloadScreens() {
-  for (const { screen } of [TABS[0], ...PAGES, ...TABS.slice(1)]) {
-    // A screen that fails here is fetched again, with a message, when it is opened.
-    await screen.preload().catch(() => {});
-  }
+  for (const route of [TABS[0], ...PAGES, ...TABS.slice(1)]) await preload(route);
 }

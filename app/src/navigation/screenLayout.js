@@ -7,17 +7,17 @@ import { CrashBoundary } from './CrashBoundary';
 const FREEZE_AFTER_MS = 100;
 
 /** A hidden screen keeps its state and stops redrawing. It first gets a moment to see that it lost focus. */
-const RestingScreen = ({ navigation, children }) => {
+const RestingScreen = ({ navigation, staysAwake, children }) => {
   const focused = useIsFocused();
   const [rested, setRested] = useState(false);
   useEffect(() => {
-    if (focused) return undefined;
+    if (focused || staysAwake) return undefined;
     const timer = setTimeout(() => setRested(true), FREEZE_AFTER_MS);
     return () => {
       clearTimeout(timer);
       setRested(false);
     };
-  }, [focused]);
+  }, [focused, staysAwake]);
 
   return (
     <ScreenFocusContext value={focused}>
@@ -30,6 +30,8 @@ const RestingScreen = ({ navigation, children }) => {
   );
 };
 
-export const screenLayout = ({ navigation, children }) => (
-  <RestingScreen navigation={navigation}>{children}</RestingScreen>
+export const screenLayout = ({ navigation, options, children }) => (
+  <RestingScreen navigation={navigation} staysAwake={options.staysAwake}>
+    {children}
+  </RestingScreen>
 );

@@ -1,5 +1,5 @@
 import { wantedLines } from '@cloud-pos/core/orders/model';
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useIsSaving } from '../../stores/tillStore';
 import { Badge } from '../Badge';
 import { Row } from '../Row';
@@ -32,7 +32,7 @@ function progressBadge(order) {
 
 /** Where the order stands with its payment and, unless `paymentOnly`, in the kitchen. */
 export const OrderBadges = ({ order, paymentOnly, style }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const isSaving = useIsSaving(order.id);
   const showsProgress = !paymentOnly || order.paidAt === null;
   const state = isSaving

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import { space } from '../../styles/tokens';
 import { Amount } from '../Amount';
 import { Text } from '../Text';
@@ -34,7 +34,7 @@ function adjustments(order, t) {
 
 /** The subtotal, whatever changes it, and the total. With `withBalance`, a part-paid order ends in what is due. */
 export const OrderTotals = ({ order, withBalance, style }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const rows = [[t('orders.totals.subtotal'), order.subtotal], ...adjustments(order, t)];
   rows.push([t('common.total'), order.total]);
   if (withBalance && order.paid > 0 && order.due > 0) {

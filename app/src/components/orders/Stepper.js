@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 export const StepButton = memo(({ step, name, disabled, onStep }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <IconButton
       variant="round"

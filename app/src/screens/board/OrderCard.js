@@ -1,6 +1,5 @@
 import { isClosed, wantedLines, wantedQty } from '@cloud-pos/core/orders/model';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount, Card, Elapsed, Icon, Row, Text } from '../../components';
 import { OrderBadges } from '../../components/orders/OrderBadges';
@@ -17,8 +16,7 @@ const openOrder = (order) =>
   navigationRef.navigate(isClosed(order) ? 'OrderDetail' : 'OrderEditor', { orderId: order.id });
 
 export const OrderCard = memo(({ order }) => {
-  const { t } = useTranslation();
-  const { nameOf } = useLanguage();
+  const { t, nameOf } = useLanguage();
   const lines = wantedLines(order);
   const firstLines = lines
     .slice(0, SHOWN_LINES)

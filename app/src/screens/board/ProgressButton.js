@@ -1,9 +1,9 @@
 import { isCooked, wantedLines } from '@cloud-pos/core/orders/model';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { orderName } from '../../components/orders/orderText';
 import { absorbDoubleTap } from '../../components/orders/TapShield';
+import { useLanguage } from '../../hooks/useLanguage';
 import { dispatch, dispatchAll } from '../../services/till';
 import { showError, showToast } from '../../services/toasts';
 import { colors, radius, sizes, space } from '../../styles/tokens';
@@ -34,7 +34,7 @@ const recall = (orderId, lines) =>
   ).catch(showError);
 
 export const ProgressButton = ({ order, step, style }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const name = orderName(order, t);
   const advance = () => {
     const lines = linesFor(order, step);

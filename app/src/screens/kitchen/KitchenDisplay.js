@@ -1,6 +1,6 @@
 import { kitchenCards } from '@cloud-pos/core/orders/kitchenCards';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Screen } from '../../components';
@@ -9,7 +9,7 @@ import { columnsFor, useLayout } from '../../hooks/useLayout';
 import { loadKitchenSettings, useKitchen } from '../../stores/kitchenStore';
 import { useTill } from '../../stores/tillStore';
 import { space } from '../../styles/tokens';
-import { KitchenHeader } from './KitchenHeader';
+import { CookingContext, KitchenHeader } from './KitchenHeader';
 import { TicketCard } from './TicketCard';
 import { TO_MAKE_WIDTH, ToMake } from './ToMake';
 import { useNewTicketSound } from './useNewTicketSound';
@@ -50,11 +50,18 @@ const Tickets = () => {
         : [...cooking, ...waiting],
     [cooking, waiting, stations],
   );
+  // The counts follow a frame later, so that a bump does not wait for them.
+  const countedCards = useDeferredValue(cards);
   const unblockSound = useNewTicketSound(cooking, stations);
   const columns = columnsFor(width - 2 * space.md - (isWide ? TO_MAKE_WIDTH + space.md : 0), MIN_CARD_WIDTH);
 
+  const header = (
+    <CookingContext value={cooking}>
+      <KitchenHeader unblockSound={unblockSound} />
+    </CookingContext>
+  );
   return (
-    <Screen dark header={<KitchenHeader cooking={cooking} unblockSound={unblockSound} />}>
+    <Screen dark header={header}>
       {cards.length === 0 ? (
         <EmptyState
           dark
@@ -71,11 +78,12 @@ const Tickets = () => {
               numColumns={columns}
               keyExtractor={keyOf}
               renderItem={renderCard}
+              drawDistance={60}
               maintainVisibleContentPosition={NOT_ANCHORED}
               contentContainerStyle={styles.cards}
             />
           </View>
-          <ToMake cards={cards} inRow={!isWide} />
+          <ToMake cards={countedCards} inRow={!isWide} />
         </View>
       )}
     </Screen>

@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton, Pill, TabHeader } from '../../components';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -8,6 +7,18 @@ import { changeKitchenSettings, recallLastBump, useKitchen } from '../../stores/
 import { useTill } from '../../stores/tillStore';
 import { space } from '../../styles/tokens';
 import { stationOf } from './stations';
+
+/** The cards at every station. They pass by the header, so that a bump redraws only its counts. */
+export const CookingContext = createContext([]);
+
+const showAll = () => changeKitchenSettings({ stations: [] });
+
+function toggleStation(name) {
+  const chosen = useKitchen.getState().stations;
+  changeKitchenSettings({
+    stations: chosen.includes(name) ? chosen.filter((other) => other !== name) : [...chosen, name],
+  });
+}
 
 function useScreenStations(cooking, chosen) {
   const menu = useTill((till) => till.menu);
@@ -22,38 +33,32 @@ function useScreenStations(cooking, chosen) {
   return [...names].map((name) => stationOf(menu, name));
 }
 
-const StationPills = ({ cooking }) => {
-  const { t } = useTranslation();
-  const { nameOf } = useLanguage();
+const StationPill = memo(function StationPill({ name, ...pill }) {
+  return <Pill dark {...pill} onPress={() => (name === undefined ? showAll() : toggleStation(name))} />;
+});
+
+const StationPills = () => {
+  const cooking = useContext(CookingContext);
+  const { t, nameOf } = useLanguage();
   const chosen = useKitchen((kitchen) => kitchen.stations);
   const stations = useScreenStations(cooking, chosen);
-  const toggle = (name) =>
-    changeKitchenSettings({
-      stations: chosen.includes(name) ? chosen.filter((other) => other !== name) : [...chosen, name],
-    });
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.pills}>
-      <Pill
-        dark
-        label={`${t('common.all')} ${cooking.length}`}
-        selected={chosen.length === 0}
-        onPress={() => changeKitchenSettings({ stations: [] })}
-      />
+      <StationPill label={`${t('common.all')} ${cooking.length}`} selected={chosen.length === 0} />
       {stations.map((station) => (
-        <Pill
+        <StationPill
           key={station.name}
-          dark
+          name={station.name}
           label={`${nameOf(station)} ${cooking.filter(({ ticket }) => ticket.station === station.name).length}`}
           selected={chosen.includes(station.name)}
-          onPress={() => toggle(station.name)}
         />
       ))}
     </ScrollView>
   );
 };
 
-export const KitchenHeader = ({ cooking, unblockSound }) => {
-  const { t } = useTranslation();
+export const KitchenHeader = memo(function KitchenHeader({ unblockSound }) {
+  const { t } = useLanguage();
   const { isWide, isPhone } = useLayout();
   const sound = useKitchen((kitchen) => kitchen.sound);
   const canRecall = useKitchen((kitchen) => kitchen.bumps.length > 0);
@@ -63,7 +68,7 @@ export const KitchenHeader = ({ cooking, unblockSound }) => {
     disabled: !canRecall,
     onPress: recallLastBump,
   };
-  const pills = <StationPills cooking={cooking} />;
+  const pills = <StationPills />;
   return (
     <>
       <TabHeader dark title={isPhone && t('common.tab.Kitchen')} beside={!isPhone && pills}>
@@ -87,7 +92,7 @@ export const KitchenHeader = ({ cooking, unblockSound }) => {
       {isPhone && <View style={styles.phoneRow}>{pills}</View>}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   pills: { gap: space.sm, alignItems: 'center' },

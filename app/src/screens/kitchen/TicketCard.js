@@ -2,7 +2,6 @@ import { nextKitchenStatus, ticketUrgency } from '@cloud-pos/core/orders/kitchen
 import { wantedLines } from '@cloud-pos/core/orders/model';
 import { orderLabel } from '@cloud-pos/core/orders/views';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button, Elapsed, LtrText, Row, Text, Touchable } from '../../components';
 import { useClock } from '../../hooks/useClock';
@@ -35,8 +34,7 @@ function destinationOf(t, { type, table, pickupAt }) {
 }
 
 const Head = ({ card, onPress }) => {
-  const { t } = useTranslation();
-  const { nameOf } = useLanguage();
+  const { t, nameOf } = useLanguage();
   const { order, ticket, status, isWhole } = card;
   const station = useTill((till) => nameOf(stationOf(till.menu, ticket.station)));
   const isCooking = status === 'pending' || status === 'preparing';
@@ -67,7 +65,7 @@ const Head = ({ card, onPress }) => {
 };
 
 export const TicketCard = memo(function TicketCard({ card }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { order, ticket, lines, status } = card;
   const isCancelled = status === 'cancelled';
   // Serving a whole order also hands over what never showed here: paper lines and items with no station.
@@ -87,8 +85,9 @@ export const TicketCard = memo(function TicketCard({ card }) {
             {order.note}
           </Text>
         ) : null}
-        {lines.map((line) => (
-          <TicketLine key={line.id} order={order} line={line} ticketStatus={status} onTicketPress={advance} />
+        {lines.map((line, index) => (
+          // By position, so that a recycled card keeps its rows.
+          <TicketLine key={index} order={order} line={line} ticketStatus={status} onTicketPress={advance} />
         ))}
         <Pressable aria-hidden tabIndex={-1} onPress={advance} style={styles.rest} />
         {ticket.printedAt !== null && (

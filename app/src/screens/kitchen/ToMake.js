@@ -1,6 +1,5 @@
 import { stillToMake } from '@cloud-pos/core/orders/kitchenCards';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -22,9 +21,8 @@ const Count = memo(function Count({ qty, name }) {
 });
 
 /** A running count of each dish on the cards that is not ready yet. */
-export const ToMake = ({ cards, inRow }) => {
-  const { t } = useTranslation();
-  const { nameOf } = useLanguage();
+export const ToMake = memo(function ToMake({ cards, inRow }) {
+  const { t, nameOf } = useLanguage();
   return (
     <ScrollView
       role="region"
@@ -40,7 +38,7 @@ export const ToMake = ({ cards, inRow }) => {
       ))}
     </ScrollView>
   );
-};
+});
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, flexShrink: 0, borderRadius: radius.md, backgroundColor: colors.kitchenSurface },

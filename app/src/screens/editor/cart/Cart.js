@@ -1,8 +1,8 @@
 import { memo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components';
 import { OrderTotals } from '../../../components/orders/OrderTotals';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useTill } from '../../../stores/tillStore';
 import { colors, space } from '../../../styles/tokens';
 import { useEditedOrder, useEditor } from '../editorSession';
@@ -15,7 +15,7 @@ const FAR_END = { y: 1e6, animated: false };
 const NO_TOTALS = { subtotal: 0, discountTotal: 0, pointsDiscount: 0, taxes: [], total: 0 };
 
 const CartLines = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const lineIds = useEditedOrder((order) => order?.lines.map(({ id }) => id) ?? []);
   const scroller = useRef(null);
   const shownCount = useRef(0);

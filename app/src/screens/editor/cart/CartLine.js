@@ -1,7 +1,6 @@
 import { MAX_QTY } from '@cloud-pos/core/orders/model';
 import { formatAmount } from '@cloud-pos/core/money';
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount, Badge, LtrText, Text, Touchable } from '../../../components';
 import { KITCHEN_TONES } from '../../../components/orders/OrderBadges';
@@ -43,7 +42,7 @@ function useLineView(lineId) {
 }
 
 export const CartLine = memo(({ lineId }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const editor = useEditor();
   const line = useLineView(lineId);
   const onStep = useCallback((step) => stepLine(editor, lineId, step), [editor, lineId]);

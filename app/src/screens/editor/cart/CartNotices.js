@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { TYPE_ICONS, typeDetail } from '../../../components/orders/orderText';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { grounds } from '../../../styles/palette';
 import { colors, sizes, space, tones } from '../../../styles/tokens';
 import { openPayment } from '../editorActions';
@@ -30,7 +30,7 @@ function paymentNotice({ pendingAmount, payments, refundDue, billRequested }) {
 
 /** The field of the order's type, and whatever staff should know before they go on. */
 export const CartNotices = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const editor = useEditor();
   const { type, detail, hasField, note, conflicts, payment } = useOrderDetails((details, till) => ({
     type: details.type,

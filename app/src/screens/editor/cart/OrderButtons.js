@@ -1,14 +1,14 @@
 import { billedLines, unsentLines } from '@cloud-pos/core/orders/model';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { space } from '../../../styles/tokens';
 import { openPayment, sendToKitchen, takeExactCash } from '../editorActions';
 import { useEditedOrder, useEditor, useEditorState } from '../editorSession';
 
 /** Sends what is new, and once that is gone, fires what is held. `brief` suits the summary bar. */
 export const SendButton = ({ brief }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const editor = useEditor();
   const { fresh, held } = useEditedOrder((order) => {
     const lines = order ? unsentLines(order) : [];
@@ -33,7 +33,7 @@ export const SendButton = ({ brief }) => {
 };
 
 export const PayButtons = ({ brief }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const editor = useEditor();
   const isPaying = useEditorState((state) => state.isPaying);
   const { hasLines, awaitsCard } = useEditedOrder((order) => ({

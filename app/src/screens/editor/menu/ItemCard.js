@@ -2,10 +2,10 @@ import { planHas } from '@cloud-pos/core/access';
 import { formatAmount, sum } from '@cloud-pos/core/money';
 import { wantedQty } from '@cloud-pos/core/orders/model';
 import { Image } from 'expo-image';
-import i18next from 'i18next';
 import { createContext, memo, useContext, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Icon, Text } from '../../../components';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { assetUrl } from '../../../services/api';
 import { useSession } from '../../../stores/sessionStore';
 import { grounds } from '../../../styles/palette';
@@ -18,13 +18,13 @@ const CardContext = createContext(null);
 const thousandths = (stockQty) => Math.round(stockQty * 1000);
 
 /** Stock is counted in kilos or pieces, and a waiter needs portions. */
-function stockNote(item, isSoldOut, onHand) {
-  if (isSoldOut) return i18next.t('editor.soldOut.badge');
+function stockNote(t, item, isSoldOut, onHand) {
+  if (isSoldOut) return t('editor.soldOut.badge');
   const perPortion = thousandths(item.stockQtyPerUnit ?? 1);
   if (onHand === undefined || perPortion === 0 || !planHas(useSession.getState().account.plan, 'inventory'))
     return null;
   const left = Math.floor(thousandths(onHand) / perPortion);
-  return left > 0 ? i18next.t('editor.stockLeft', { left }) : i18next.t('editor.noStock');
+  return left > 0 ? t('editor.stockLeft', { left }) : t('editor.noStock');
 }
 
 const Picture = memo(({ imageUrl, icon, tone, compact, isSoldOut }) => {
@@ -47,6 +47,7 @@ const Picture = memo(({ imageUrl, icon, tone, compact, isSoldOut }) => {
 
 /** Watches its own count and stock, so that a tap redraws one card alone. */
 const Face = () => {
+  const { t } = useLanguage();
   const { item, name, icon, tone = 'neutral', compact } = useContext(CardContext);
   const { qty, isSoldOut, onHand, currency } = useEditedOrder((order, till) => ({
     qty: order ? sum(order.lines, (line) => (line.itemId === item.id ? wantedQty(line) : 0)) : 0,
@@ -54,7 +55,7 @@ const Face = () => {
     onHand: till.lowStock[item.stockItemId],
     currency: till.menu?.branch.currency,
   }));
-  const note = stockNote(item, isSoldOut, onHand);
+  const note = stockNote(t, item, isSoldOut, onHand);
   return (
     <>
       <Picture imageUrl={item.imageUrl} icon={icon} tone={tone} compact={compact} isSoldOut={isSoldOut} />
