@@ -6,8 +6,9 @@ const LOCALES = { en: 'en-GB', ar: 'ar-KW' };
 
 // The browser's own notes on a lost connection or a refused request. The app is expected to meet both.
 const BROWSER_NOTES = [
-  /^Failed to load resource: net::ERR_(CONNECTION_\w+|INTERNET_DISCONNECTED|EMPTY_RESPONSE|FAILED)/,
-  /^Failed to load resource: the server responded with a status of (40[0-39]|41\d|42\d)/,
+  /^Failed to load resource: net::ERR_(CONNECTION_\w+|INTERNET_DISCONNECTED|EMPTY_RESPONSE|SOCKET_NOT_CONNECTED|FAILED)/,
+  /^An unknown error occurred when fetching the script/,
+  /^Failed to load resource: the server responded with a status of (40[0-39]|41\d|42\d|503)/,
   /^WebSocket connection to .* failed/,
 ];
 

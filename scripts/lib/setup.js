@@ -4,7 +4,12 @@ import { run, step } from './steps.js';
 import { ensureWebBuild } from './webBuild.js';
 
 const TEST_PROGRAMS = [
-  { name: 'Chromium', find: findChromium, debianPackage: 'chromium', setting: 'CHROMIUM_PATH' },
+  {
+    name: 'Chromium',
+    find: findChromium,
+    debianPackage: 'chromium-headless-shell',
+    setting: 'CHROMIUM_PATH',
+  },
   { name: 'PostgreSQL', find: findPostgresFolder, debianPackage: 'postgresql', setting: 'POSTGRES_BIN' },
 ];
 

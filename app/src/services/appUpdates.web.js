@@ -28,23 +28,28 @@ function isBetweenOrders() {
   return isResting && isQuiet && !isBusy;
 }
 
-async function register({ serviceWorker }) {
+function register({ serviceWorker }) {
   let worker = serviceWorker.controller;
   let isOutdated = false;
   serviceWorker.addEventListener('controllerchange', () => {
     isOutdated = Boolean(worker);
     worker = serviceWorker.controller;
   });
-  const registration = await serviceWorker.register('/sw.js');
 
-  // It fails while the server is away, and is asked again when the server is back.
-  const askServer = () => registration.update().catch(() => {});
+  let registration;
+  async function installOrUpdate() {
+    registration = await serviceWorker.register('/sw.js');
+    if (registration.active) await registration.update();
+  }
+  // It fails while the server is away, the first install too, and is tried again when the server is back.
+  const askServer = () => installOrUpdate().catch(() => {});
+  askServer();
   setInterval(askServer, ASK_SERVER_EVERY_MS);
   useTill.subscribe((till, before) => till.online && !before.online && askServer());
 
   const timer = setInterval(() => {
-    if (!(isOutdated || registration.waiting) || !isBetweenOrders()) return;
-    if (registration.waiting) return registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+    if (!(isOutdated || registration?.waiting) || !isBetweenOrders()) return;
+    if (registration?.waiting) return registration.waiting.postMessage({ type: 'SKIP_WAITING' });
     clearInterval(timer);
     window.location.reload();
   }, LOOK_EVERY_MS);
@@ -56,5 +61,5 @@ export function watchForUpdates() {
   for (const type of ['pointerdown', 'keydown', 'input']) {
     window.addEventListener(type, () => (lastInputMs = performance.now()), { capture: true, passive: true });
   }
-  setTimeout(() => register(navigator).catch(console.warn), REGISTER_AFTER_MS);
+  setTimeout(() => register(navigator), REGISTER_AFTER_MS);
 }

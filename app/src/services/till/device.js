@@ -1,14 +1,9 @@
 import { createEngine } from '@cloud-pos/sync/engine';
 import { createNetwork } from '@cloud-pos/sync/network';
-import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
-import { AppState } from 'react-native';
 import { newId } from '../ids';
 import { readCache, removeCache, writeCache } from '../storage/cache';
 import { queueStore } from '../storage/queueStore';
-
-// NetInfo would otherwise probe a host of its own. Only an answer from our server counts as online.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const clock = {
   now: () => Date.now(),
@@ -30,14 +25,4 @@ export function createDeviceEngine({ terminalId, letter, token, branchId, server
     onError: console.warn,
     ...listeners,
   });
-}
-
-/** Calls `check` when the network changes or the app comes to the front. Returns the way to stop. */
-export function watchConnectivity(check) {
-  const stopNetInfo = NetInfo.addEventListener(() => check());
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
-  return () => {
-    stopNetInfo();
-    appState.remove();
-  };
 }

@@ -1,7 +1,8 @@
 import { refuse } from '@cloud-pos/core/refusal';
 import { IDLE_TILL, useTill } from '../../stores/tillStore';
 import { lockDevice } from '../storage/deviceLock';
-import { createDeviceEngine, watchConnectivity } from './device';
+import { watchConnectivity } from './connectivity';
+import { createDeviceEngine } from './device';
 
 const eventListeners = new Set();
 const storedListeners = new Set();

@@ -1,0 +1,3 @@
+import { checkScenes } from './support/checkScenes.js';
+
+await checkScenes('en');
