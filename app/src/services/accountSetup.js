@@ -7,17 +7,21 @@ async function listAll(route, params) {
   return next ? [...data, ...(await listAll(route, { ...params, cursor: next }))] : data;
 }
 
-/** `{missing, hasCashier, brands, branches, taxRates}`. The server says which steps remain, so set-up resumes anywhere. */
+/**
+ * `{missing, hasCashier, brands, branches, taxRates, terminals}`.
+ * The server says which steps remain, so set-up resumes anywhere.
+ */
 export const setupQuery = {
   queryKey: ['accountSetup'],
   async queryFn() {
-    const [{ onboarding }, brands, branches, taxRates] = await Promise.all([
+    const [{ onboarding }, brands, branches, taxRates, terminals] = await Promise.all([
       refreshSession(),
       listAll('/brands'),
       listAll('/branches'),
       listAll('/tax-rates'),
+      listAll('/terminals'),
     ]);
-    return { ...onboarding, brands, branches, taxRates };
+    return { ...onboarding, brands, branches, taxRates, terminals };
   },
 };
 

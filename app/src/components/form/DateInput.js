@@ -3,7 +3,6 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { formatDate, formatDateTime, formatTime } from '../../services/dates';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
@@ -11,13 +10,11 @@ import { Sheet } from '../Sheet';
 import { DATE_MODES } from './dateModes';
 import { PickerBox } from './PickerBox';
 
-const FORMATS = { date: formatDate, time: formatTime, datetime: formatDateTime };
-
 /** `mode` is date, time or datetime. */
 export const DateInput = ({ mode = 'date', label, value, onChange, nullable, invalid, style }) => {
   const { t, i18n } = useTranslation();
   const [draft, setDraft] = useState(null);
-  const { toMoment, toValue } = DATE_MODES[mode];
+  const { toMoment, toValue, toText } = DATE_MODES[mode];
   const save = (date) => onChange(toValue(dayjs(date)));
 
   // Android has a dialog for the day and another for the time.
@@ -43,7 +40,7 @@ export const DateInput = ({ mode = 'date', label, value, onChange, nullable, inv
       <PickerBox
         icon={mode === 'time' ? 'time-outline' : 'calendar-outline'}
         label={label}
-        text={value && FORMATS[mode](toMoment(value))}
+        text={value && toText(toMoment(value))}
         placeholder={t('common.choose')}
         invalid={invalid}
         onPress={open}

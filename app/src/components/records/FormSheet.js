@@ -16,7 +16,17 @@ export const useSaveAfter = () => useContext(SaveAfterContext);
  * A form in a sheet. `children(form)` draws the fields. It closes once `onSave(values)` resolves, and asks
  * before dropping what was typed. `action` is an extra button at the start of the footer.
  */
-export const FormSheet = ({ schema, values, onSave, onClose, saveLabel, action, children, ...sheet }) => {
+export const FormSheet = ({
+  schema,
+  values,
+  onSave,
+  onClose,
+  saveLabel,
+  cancelLabel,
+  action,
+  children,
+  ...sheet
+}) => {
   const { t } = useTranslation();
   const form = useZodForm(schema, values);
   const { isDirty, isSubmitting, errors } = form.formState;
@@ -49,7 +59,7 @@ export const FormSheet = ({ schema, values, onSave, onClose, saveLabel, action, 
       <Text size="caption" color="errorStrong" align="end" style={styles.faults}>
         {Object.keys(errors).length > 0 ? t('records.checkFields') : ''}
       </Text>
-      <Button variant="outline" label={t('common.cancel')} onPress={leave} />
+      <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={leave} />
       <Button
         label={saveLabel ?? t('common.save')}
         disabled={isWaiting}

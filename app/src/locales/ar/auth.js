@@ -48,6 +48,7 @@ export default {
     hint: 'سيصبح نقطة بيع أو شاشة مطبخ لفرع واحد.',
     branch: 'الفرع',
     name: 'اسم الجهاز',
+    nextName: 'الجهاز {{number}}',
     defaultName: 'الكاشير الأمامي',
     submit: 'ربط',
     backOffice: 'استخدام الإدارة دون ربط الجهاز',

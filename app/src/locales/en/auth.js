@@ -45,6 +45,7 @@ export default {
     hint: 'It becomes a till or kitchen screen for one branch.',
     branch: 'Branch',
     name: 'Terminal name',
+    nextName: 'Terminal {{number}}',
     defaultName: 'Front till',
     submit: 'Pair',
     backOffice: 'Use the back office without pairing',

@@ -15,14 +15,17 @@ import { PlanLimitSheet } from './PlanLimitSheet';
 const schema = pairingSchema.pick({ branchId: true, name: true });
 const openBackOffice = () => saveSession({ owner: { ...useSession.getState().owner, inBackOffice: true } });
 
-const PairDevice = ({ setup: { brands, branches, hasCashier } }) => {
+const PairDevice = ({ setup: { brands, branches, terminals, hasCashier } }) => {
   const { t } = useTranslation();
   const { nameOf } = useLanguage();
   const [limit, setLimit] = useState(null);
   const [addingCashier, setAddingCashier] = useState(false);
   const form = useZodForm(schema, {
     branchId: branches.length === 1 ? branches[0].id : null,
-    name: t('auth.pair.defaultName'),
+    name:
+      terminals.length === 0
+        ? t('auth.pair.defaultName')
+        : t('auth.pair.nextName', { number: terminals.length + 1 }),
   });
 
   const pair = (releaseTerminalId) =>

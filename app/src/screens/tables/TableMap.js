@@ -78,7 +78,12 @@ const Room = ({ menu: { tables, branch }, navigation }) => {
     </View>
   );
 
-  const addTable = { icon: 'add', label: t('tables.form.add'), onPress: () => setEditing({}) };
+  // After the first table the map stays in arranging, where the next one is added.
+  const startAdding = () => {
+    setWantsToArrange(true);
+    setEditing({});
+  };
+  const addTable = { icon: 'add', label: t('tables.form.add'), onPress: startAdding };
   const toggle = {
     icon: isArranging ? 'checkmark' : 'move-outline',
     label: t(isArranging ? 'common.done' : 'tables.arrange'),

@@ -78,6 +78,7 @@ export const LineSheet = ({ lineId, onClose }) => {
       title={nameOf(line)}
       subtitle={isSent ? modifiersText(line, nameOf) : null}
       schema={lineSchema}
+      cancelLabel={t('common.back')}
       values={valuesOfLine(line)}
       action={<Button variant="dangerText" style={styles.removal} {...removal} />}
       onSave={(values) => saveLine(order.id, line, values)}
