@@ -54,7 +54,8 @@ test('an owner goes back through onboarding and corrects the currency and the ta
 
   await move('common.back', 'taxRate');
   await move('common.back', 'branch');
-  await pick(device, 'onboarding.currency', /^BHD/);
+  await device.button('Currency: KWD').click();
+  await device.role('radio', /^BHD/).click();
   await move('common.continue', 'taxRate');
   expect(await device.field('onboarding.taxPercent').inputValue()).toBe('5');
   await device.field('onboarding.taxPercent').fill('10');

@@ -137,9 +137,8 @@ test('a manager adds the first table, then renames it', async () => {
   await till.button('tables.form.add').click();
   await till.field('tables.form.label').fill('A1');
   await till.button('common.save').click();
-  await tableTile(till, 'A1', 'free').waitFor();
+  await till.text('tables.arrangeHint').waitFor();
 
-  await till.button('tables.arrange').click();
   await tableTile(till, 'A1').click();
   await till.field('tables.form.label').fill('Patio');
   await till.button('common.save').click();

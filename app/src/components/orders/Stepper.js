@@ -30,5 +30,5 @@ export const Stepper = ({ name, value, min = 0, max, onStep }) => (
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 30 },
+  value: { minWidth: 30, paddingHorizontal: 4 },
 });

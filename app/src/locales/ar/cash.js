@@ -2,7 +2,7 @@ export default {
   view: { till: 'هذا الجهاز', sessions: 'كل الورديات' },
   open: 'فتح وردية',
   close: 'إغلاق الوردية',
-  confirmClose: 'الإغلاق بهذا العدّ',
+  confirmClose: 'تأكيد المبلغ والإغلاق',
   print: 'طباعة الملخص',
   isOpen: 'مفتوحة',
   notCounted: 'لم تُعدّ',

@@ -117,5 +117,12 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.4 },
   name: { marginTop: 'auto', lineHeight: 21 },
   price: { lineHeight: 22 },
-  badges: { position: 'absolute', top: 6, end: 6, alignItems: 'flex-end', gap: 2 },
+  badges: {
+    position: 'absolute',
+    top: 6,
+    end: 6,
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: 2,
+  },
 });
