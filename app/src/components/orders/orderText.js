@@ -15,12 +15,12 @@ export const TYPE_ICONS = {
 export const joinParts = (parts) => parts.filter(Boolean).join(I18nManager.isRTL ? ' \u200f· ' : ' · ');
 
 /** "#42" or "B-17". In Arabic a word leads, which keeps the text reading from the right. */
-export function orderName(order, t) {
-  const label = orderLabel(order);
-  return label.startsWith('#')
+export const labelText = (label, t) =>
+  label.startsWith('#')
     ? t('orders.numbered', { number: label.slice(1) })
     : t('orders.referenced', { reference: label });
-}
+
+export const orderName = (order, t) => labelText(orderLabel(order), t);
 
 const dayOf = (atMs) => formatMoment(atMs, 'YYYY-MM-DD');
 const pickupTime = (atMs) => (dayOf(atMs) === dayOf(serverNow()) ? formatTime(atMs) : formatDateTime(atMs));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components';
-import { joinParts } from '../../components/orders/orderText';
+import { joinParts, labelText } from '../../components/orders/orderText';
 import { RecordList } from '../../components/records';
 import { formatDateTime } from '../../services/dates';
 
@@ -19,8 +19,6 @@ const SETTLEMENTS = {
   'refund.settle': ({ action }) => `cardRefund.${action}`,
 };
 
-const leftToRight = (text) => text && `\u2066${text}\u2069`;
-
 export const AuditTrail = ({ branchId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,7 +27,7 @@ export const AuditTrail = ({ branchId }) => {
     icon: ICONS[action] ?? 'shield-checkmark-outline',
     title: joinParts([
       t(`manage.audit.action.${SETTLEMENTS[action]?.(detail) ?? action}`),
-      leftToRight(detail.orderLabel),
+      detail.orderLabel && labelText(detail.orderLabel, t),
       detail.name,
     ]),
     detail: joinParts([formatDateTime(createdAt), detail.reason]),
