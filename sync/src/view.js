@@ -82,6 +82,8 @@ export function createView() {
       }
     }
     show(ids, (id) => draft.get(id) ?? confirmed.get(id));
+    // With nothing replayed on an order its two copies are equal, and a day's orders should be held once.
+    for (const id of ids) if (confirmed.has(id) && !draft.has(id)) confirmed.set(id, shown[id]);
   }
 
   const newStep = (command) => ({

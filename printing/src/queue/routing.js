@@ -49,8 +49,11 @@ function partsOf(order) {
  */
 export function unprintedTickets(orders) {
   const byId = new Map();
-  for (const part of Object.values(orders).flatMap(partsOf)) {
-    byId.set(part.ticket.id, [...(byId.get(part.ticket.id) ?? []), part]);
+  for (const order of Object.values(orders)) {
+    for (const part of partsOf(order)) {
+      if (byId.has(part.ticket.id)) byId.get(part.ticket.id).push(part);
+      else byId.set(part.ticket.id, [part]);
+    }
   }
   return [...byId.values()].sort((a, b) => a[0].ticket.sentAt - b[0].ticket.sentAt);
 }

@@ -1,9 +1,8 @@
 import { ORDER_TYPES } from '@cloud-pos/core/orders/model';
 import { isOnBoard } from '@cloud-pos/core/orders/views';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Button, InnerTabs, LoadingState, Pill, Screen, TabHeader } from '../../components';
 import { TapShield } from '../../components/orders/TapShield';
 import { useCan } from '../../hooks/useAccess';
@@ -20,17 +19,15 @@ import { useReadyToasts } from './useReadyToasts';
 const OrderHistory = lazyScreen(() => import('../history/OrderHistory'));
 
 const byAge = (a, b) => a.createdAt - b.createdAt;
-const boardOrders = (orders, nowMs) =>
-  Object.values(orders)
-    .filter((order) => isOnBoard(order, nowMs))
-    .sort(byAge);
 
+/** Sorts while drawing. A selector would go through every order on each tap made on another screen. */
 function useBoardOrders() {
+  const orders = useTill((till) => till.orders);
+  const sorted = useMemo(() => Object.values(orders).sort(byAge), [orders]);
   // A paid order also leaves the board by age alone.
-  useClock(
-    (nowMs) => Object.values(useTill.getState().orders).filter((order) => isOnBoard(order, nowMs)).length,
-  );
-  return useTill(useShallow((till) => boardOrders(till.orders, serverNow())));
+  useClock((nowMs) => sorted.filter((order) => isOnBoard(order, nowMs)).length);
+  const nowMs = serverNow();
+  return sorted.filter((order) => isOnBoard(order, nowMs));
 }
 
 const ReviewEntry = ({ onPress }) => {
