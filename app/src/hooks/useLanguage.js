@@ -19,7 +19,6 @@ function subscribe(listener) {
   i18next.on('languageChanged', listener);
   return () => i18next.off('languageChanged', listener);
 }
-const current = () => LANGUAGES[i18next.language];
 
 /** Its `t` is for what a list draws many of: useTranslation copies the whole of i18next for each user. */
-export const useLanguage = () => useSyncExternalStore(subscribe, current);
+export const useLanguage = () => useSyncExternalStore(subscribe, () => LANGUAGES[i18next.language]);

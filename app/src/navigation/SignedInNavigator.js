@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useShallow } from 'zustand/react/shallow';
 import { useLanguage } from '../hooks/useLanguage';
+import { useReadyToasts } from '../screens/board/useReadyToasts';
 import { saveSession, sessionCan, useSession } from '../stores/sessionStore';
 import { colors } from '../styles/tokens';
 import { navigationRef } from './navigationRef';
@@ -28,6 +29,7 @@ const tabsFor = (session) =>
 const RoleTabs = () => {
   const paired = useSession((session) => Boolean(session.terminal));
   const tabs = useSession(useShallow(tabsFor));
+  useReadyToasts(tabs.some(({ name }) => name === 'Orders'));
   if (tabs.length === 0) return null;
   const wanted = paired ? useSession.getState().lastTab : 'Manage';
   const firstTab = tabs.find(({ name }) => name === wanted);

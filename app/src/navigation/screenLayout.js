@@ -1,18 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Freeze } from 'react-freeze';
+import { Activity, useEffect, useState } from 'react';
+import { useKitchen } from '../stores/kitchenStore';
 import { ScreenFocusContext } from '../stores/overlayStore';
+import { usePrinting } from '../stores/printStore';
+import { useSession } from '../stores/sessionStore';
+import { useTill } from '../stores/tillStore';
 import { CrashBoundary } from './CrashBoundary';
 
-const FREEZE_AFTER_MS = 100;
+const REST_AFTER_MS = 100;
 
-/** A hidden screen keeps its state and stops redrawing. It first gets a moment to see that it lost focus. */
+/** On waking a screen, React 19.2 misses what changed in a store meanwhile if the selector is a constant. */
+const CatchUp = () => {
+  useEffect(() => {
+    for (const store of [useTill, useSession, usePrinting, useKitchen]) store.setState({});
+  }, []);
+  return null;
+};
+
+/** A hidden screen keeps its state, while its effects and subscriptions stop. It first gets a moment to see it lost focus. */
 const RestingScreen = ({ navigation, staysAwake, children }) => {
   const focused = useIsFocused();
   const [rested, setRested] = useState(false);
   useEffect(() => {
     if (focused || staysAwake) return undefined;
-    const timer = setTimeout(() => setRested(true), FREEZE_AFTER_MS);
+    const timer = setTimeout(() => setRested(true), REST_AFTER_MS);
     return () => {
       clearTimeout(timer);
       setRested(false);
@@ -21,11 +32,12 @@ const RestingScreen = ({ navigation, staysAwake, children }) => {
 
   return (
     <ScreenFocusContext value={focused}>
-      <Freeze freeze={rested && !focused}>
+      <Activity mode={rested && !focused ? 'hidden' : 'visible'}>
         <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
           {children}
         </CrashBoundary>
-      </Freeze>
+        <CatchUp />
+      </Activity>
     </ScreenFocusContext>
   );
 };

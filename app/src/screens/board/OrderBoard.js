@@ -14,13 +14,11 @@ import { useSession } from '../../stores/sessionStore';
 import { useTill } from '../../stores/tillStore';
 import { space } from '../../styles/tokens';
 import { OrderGrid } from './OrderGrid';
-import { useReadyToasts } from './useReadyToasts';
 
 const OrderHistory = lazyScreen(() => import('../history/OrderHistory'));
 
 const byAge = (a, b) => a.createdAt - b.createdAt;
 
-/** Sorts while drawing. A selector would go through every order on each tap made on another screen. */
 function useBoardOrders() {
   const orders = useTill((till) => till.orders);
   const sorted = useMemo(() => Object.values(orders).sort(byAge), [orders]);
@@ -56,7 +54,6 @@ const OrderBoard = ({ navigation }) => {
   const canReview = useCan('review.resolve');
   const orders = useBoardOrders();
   const [tab, setTab] = useState('all');
-  useReadyToasts();
 
   const ofType = (type) => orders.filter((order) => order.type === type);
   const tabs = [

@@ -17,8 +17,10 @@ export const OrderGrid = ({ orders, type, onNewOrder }) => {
   const { t } = useTranslation();
   const { width } = useLayout();
   const list = useRef(null);
+  const shownType = useRef(type);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (shownType.current !== type) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownType.current = type;
   }, [type]);
 
   if (orders.length === 0) {

@@ -17,9 +17,10 @@ function announceReady(orderId) {
   showToast(i18next.t('board.readyNow', { order: orderTitle(order, i18next.t) }), { durationMs: 5000 });
 }
 
-/** The board stays mounted beneath the other screens, so the news reaches a till wherever it is. */
-export function useReadyToasts() {
+/** Runs above the screens, so the news reaches a till wherever it is. */
+export function useReadyToasts(enabled) {
   useEffect(() => {
+    if (!enabled) return undefined;
     const readiedHere = new Set();
     const stops = [
       onStored(({ effects }) => effects.filter(turnsReady).forEach(({ order }) => readiedHere.add(order.id))),
@@ -28,5 +29,5 @@ export function useReadyToasts() {
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, []);
+  }, [enabled]);
 }
