@@ -4,7 +4,14 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { barcodeVideo } from './support/barcodeVideo.js';
-import { cartLine, chooseAction, itemCard, ringItem, tillInEditor } from './support/ordering.js';
+import {
+  cartLine,
+  chooseAction,
+  itemCard,
+  payExactCash,
+  ringItem,
+  tillInEditor,
+} from './support/ordering.js';
 import { useStage } from './support/useStage.js';
 
 // The shop's water is saved as 0075678164125.
@@ -57,6 +64,17 @@ test('a keyboard-style scanner rings an item whatever has the focus, and presses
   await till.text('editor.scan.noCamera').waitFor();
   await scan(WATER_UPC);
   await cartLine(till, 'Water').getByText('0.750').waitFor();
+});
+
+test("a scan on the receipt step rings the next guest's first item, once", async () => {
+  const { till } = await tillInEditor(stage);
+  await ringItem(till, 'Cola');
+  await payExactCash(till);
+  await till.button('payment.receipt.skip').waitFor();
+  await till.page.keyboard.type('075678164125\n');
+  await cartLine(till, 'Water').waitFor();
+  await ringItem(till, 'Cola');
+  await cartLine(till, 'Water').getByText('0.250').waitFor();
 });
 
 describe('with a camera', () => {

@@ -7,7 +7,7 @@ export async function signInAsOwner(device, { email, password }) {
 }
 
 export async function pick(device, labelKey, option) {
-  await device.button(`${device.t(labelKey)}: ${device.t('common.choose')}`).click();
+  await device.button(new RegExp(`^${device.t(labelKey)}: `)).click();
   await device.role('radio', option).click();
 }
 

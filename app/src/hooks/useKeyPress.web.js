@@ -9,7 +9,7 @@ export function useKeyPress(onKey, enabled = true) {
   const layerId = useContext(LayerContext);
   const focused = useContext(ScreenFocusContext);
   const handleKey = useEffectEvent((event) => {
-    if (event.ctrlKey || event.metaKey || event.altKey || !event.key) return;
+    if (event.ctrlKey || event.metaKey || event.altKey || !event.key || event.defaultPrevented) return;
     if (event.target.matches?.('input, textarea') || topLayerId(useOverlays.getState()) !== layerId) return;
     if (onKey(event.key, event) !== true) return;
     event.preventDefault();

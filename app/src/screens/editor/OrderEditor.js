@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LoadingState, Sheet } from '../../components';
@@ -47,6 +47,12 @@ const OrderEditor = ({ navigation, route: { params = NO_PARAMS } }) => {
   const { width, isWide } = useLayout();
   const hasMenu = useTill((till) => till.menu !== null);
   const editor = useMemo(() => createEditorSession(params, navigation), [params, navigation]);
+  useEffect(() => {
+    const { firstScan } = editor.store.getState();
+    if (!firstScan) return;
+    editor.store.setState({ firstScan: undefined });
+    ringBarcode(editor, firstScan);
+  }, [editor]);
   if (!hasMenu) return <LoadingState />;
 
   const cartWidth = width >= 1200 ? 400 : 360;

@@ -7,12 +7,14 @@ import { useTill } from '../../stores/tillStore';
 
 /**
  * One order's time in the editor. Until its first item, a new order is only a `draft` of its details.
+ * A draft's `barcode` was scanned before the editor came up.
  * `isPaying` is set from the tap on Exact cash until the receipt is shown.
  */
-export function createEditorSession({ orderId, draft }, navigation) {
+export function createEditorSession({ orderId, draft: { barcode, ...draft } = {} }, navigation) {
   const id = orderId ?? newId();
   const store = createStore(() => ({
     draft: { type: 'takeaway', ...draft },
+    firstScan: barcode,
     query: '',
     sheet: null,
     isCartOpen: false,

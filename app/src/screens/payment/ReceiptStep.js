@@ -26,6 +26,7 @@ import { showToast } from '../../services/toasts';
 import { useSession } from '../../stores/sessionStore';
 import { useTill } from '../../stores/tillStore';
 import { colors, radius, space } from '../../styles/tokens';
+import { ScannerInput } from '../editor/scan/ScannerInput';
 import { moneyText } from './moneyText';
 import { useEnterKey } from './useEnterKey';
 
@@ -112,6 +113,8 @@ const ReceiptStep = ({ navigation, route }) => {
   const next = nextStep(order, rest);
   const goOn = () => navigation.popTo(...next.route);
   useEnterKey(goOn);
+  const startWithScan = (barcode) =>
+    navigation.popTo('OrderEditor', { draft: { type: order.type, barcode } });
 
   const [print, isPrinting] = useSingleFlight(async () => {
     if (!(await printReceipt(order))) return;
@@ -157,6 +160,7 @@ const ReceiptStep = ({ navigation, route }) => {
         {!isWide && summary}
         <DocumentPreview kind="receipt" order={order} />
       </ScrollView>
+      {next.hint === 'counter' && <ScannerInput onScan={startWithScan} />}
       <TapShield />
     </Screen>
   );
