@@ -53,6 +53,22 @@ test('a station keeps its choice across a restart, bumps lines and tickets, and 
   expect(await grill.text('1 Cola').count()).toBe(0);
 });
 
+test('a double tap on Ready does not reach the ticket that takes its place', async () => {
+  const shop = await stage.createShop();
+  const [first, second] = [await send(shop, [shop.items.burger]), await send(shop, [shop.items.platter])];
+  await shop.kitchen.post(`/orders/${first.id}/bump`, { status: 'preparing' });
+  const kitchen = await openKitchen(shop);
+  await kitchen.action('pending').waitFor();
+  await kitchen.page.clock.install();
+  await kitchen.page.clock.pauseAt(Date.now() + 2000);
+  await kitchen.action('preparing').dblclick({ force: true });
+  await kitchen.page.clock.resume();
+  await expect.poll(lineStatuses(shop, first)).toEqual(['ready']);
+  await kitchen.text('kitchen.mark.whole').waitFor();
+  expect(await kitchen.action('pending').count()).toBe(1);
+  expect(await lineStatuses(shop, second)()).toEqual(['pending']);
+});
+
 test('two cooks starting one ticket at once move it one step', async () => {
   const shop = await stage.createShop();
   const order = await send(shop, [shop.items.burger]);

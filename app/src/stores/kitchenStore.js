@@ -6,9 +6,16 @@ import { useTill } from './tillStore';
 
 const SETTINGS_KEY = 'kitchen';
 const MAX_RECALLS = 20;
+const LEAVING_MS = 400;
 
 /** This device's kitchen display. With no `stations` it is the pass, and shows them all. */
-export const useKitchen = create(() => ({ loaded: false, stations: [], sound: true, bumps: [] }));
+export const useKitchen = create(() => ({
+  loaded: false,
+  stations: [],
+  sound: true,
+  bumps: [],
+  leaving: [],
+}));
 
 export async function loadKitchenSettings() {
   const stored = await readCache(SETTINGS_KEY).catch(showError);
@@ -19,6 +26,15 @@ export function changeKitchenSettings(changes) {
   useKitchen.setState(changes);
   const { stations, sound } = useKitchen.getState();
   writeCache(SETTINGS_KEY, { stations, sound }).catch(showError);
+}
+
+/** Keeps a finished card in its place for a moment, or a double tap would bump the one that slides under it. */
+export function letLeave(card) {
+  useKitchen.setState(({ leaving }) => ({
+    leaving: [...leaving.filter(({ key }) => key !== card.key), card],
+  }));
+  const release = ({ leaving }) => ({ leaving: leaving.filter((other) => other !== card) });
+  setTimeout(() => useKitchen.setState(release), LEAVING_MS);
 }
 
 export function bumpLines(order, lines, status) {

@@ -33,6 +33,15 @@ export function kitchenCards(orders, nowMs) {
   };
 }
 
+/** `cards` with each of `held` back in the place that it had: those cooking first, then those at the pass. */
+export function withHeldCards(cards, held) {
+  if (held.length === 0) return cards;
+  const others = cards.filter(({ key }) => !held.some((card) => card.key === key));
+  return [...others, ...held].sort(
+    (a, b) => (a.status === 'ready') - (b.status === 'ready') || oldestFirst(a, b),
+  );
+}
+
 export const nextKitchenStatus = (status) => KITCHEN_STATUSES[kitchenRank(status) + 1];
 
 /** `[{itemId, name, nameAr, qty}]` over the given cards, the largest count first. */

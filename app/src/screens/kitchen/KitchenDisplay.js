@@ -1,4 +1,4 @@
-import { kitchenCards } from '@cloud-pos/core/orders/kitchenCards';
+import { kitchenCards, withHeldCards } from '@cloud-pos/core/orders/kitchenCards';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +50,8 @@ const Tickets = () => {
         : [...cooking, ...waiting],
     [cooking, waiting, stations],
   );
+  const leaving = useKitchen((kitchen) => kitchen.leaving);
+  const shownCards = useMemo(() => withHeldCards(cards, leaving), [cards, leaving]);
   // The counts follow a frame later, so that a bump does not wait for them.
   const countedCards = useDeferredValue(cards);
   const unblockSound = useNewTicketSound(cooking, stations);
@@ -62,7 +64,7 @@ const Tickets = () => {
   );
   return (
     <Screen dark header={header}>
-      {cards.length === 0 ? (
+      {shownCards.length === 0 ? (
         <EmptyState
           dark
           icon="flame-outline"
@@ -74,7 +76,7 @@ const Tickets = () => {
           <View style={styles.grid}>
             <FlashList
               key={columns}
-              data={cards}
+              data={shownCards}
               numColumns={columns}
               keyExtractor={keyOf}
               renderItem={renderCard}

@@ -3,11 +3,11 @@ import { wantedLines } from '@cloud-pos/core/orders/model';
 import { orderLabel } from '@cloud-pos/core/orders/views';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Button, Elapsed, LtrText, Row, Text, Touchable } from '../../components';
+import { Button, Elapsed, Icon, LtrText, Row, Text, Touchable } from '../../components';
 import { useClock } from '../../hooks/useClock';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatTime } from '../../services/dates';
-import { acknowledgeTicket, bumpLines } from '../../stores/kitchenStore';
+import { acknowledgeTicket, bumpLines, letLeave, useKitchen } from '../../stores/kitchenStore';
 import { useTill } from '../../stores/tillStore';
 import { grounds } from '../../styles/palette';
 import { colors, radius, space } from '../../styles/tokens';
@@ -64,14 +64,25 @@ const Head = ({ card, onPress }) => {
   );
 };
 
+/** Covers a card that is leaving, and takes its taps. */
+const DoneMark = ({ card }) =>
+  useKitchen(({ leaving }) => leaving.includes(card)) && (
+    <View testID="ticket-done" style={styles.done}>
+      <Icon name="checkmark" size={72} color="inverse" />
+    </View>
+  );
+
 export const TicketCard = memo(function TicketCard({ card }) {
   const { t } = useLanguage();
   const { order, ticket, lines, status } = card;
   const isCancelled = status === 'cancelled';
   // Serving a whole order also hands over what never showed here: paper lines and items with no station.
   const moving = card.isWhole ? wantedLines(order) : lines;
-  const advance = () =>
-    isCancelled ? acknowledgeTicket(order, ticket) : bumpLines(order, moving, nextKitchenStatus(status));
+  const advance = () => {
+    if (status !== 'pending') letLeave(card);
+    if (isCancelled) acknowledgeTicket(order, ticket);
+    else bumpLines(order, moving, nextKitchenStatus(status));
+  };
   return (
     <View style={styles.cell}>
       <View
@@ -102,6 +113,7 @@ export const TicketCard = memo(function TicketCard({ card }) {
           onPress={advance}
           style={styles.button}
         />
+        <DoneMark card={card} />
       </View>
     </View>
   );
@@ -115,6 +127,16 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: colors.kitchenSurface,
+  },
+  done: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.successStrong,
   },
   cancelled: { outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.error },
   head: { marginBottom: space.xs, paddingHorizontal: 14, paddingVertical: 6 },
