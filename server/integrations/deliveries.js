@@ -49,6 +49,7 @@ async function act(webhook, request) {
 
 /** Checks one delivery of a webhook, acts on it, and keeps the outcome for the integration's status. */
 export async function receiveDelivery(request) {
+  if (request.validationError?.validationContext === 'params') throw request.validationError;
   const webhook =
     (await findWebhook(request.params.address)) ?? refuse('not_found', 'There is no such webhook.');
   return inAccount(webhook.accountId, async () => {
