@@ -3,7 +3,6 @@ import { refuse, Refusal } from '@cloud-pos/core/refusal';
 const HIGHEST_REFERENCE = 9999;
 // Far above any real command, and low enough that every one fits an upload and a storage key.
 const LONGEST_DISPATCH_CHARS = 300_000;
-const OPENS_AN_ORDER = new Set(['order.open', 'order.split']);
 const PRINTS_THE_LABEL = new Set(['order.send', 'payment.cash']);
 
 /** Turns what staff do into commands: shown at once, then stored in order. */
@@ -23,6 +22,11 @@ export function createDispatcher({
   function build(actions, { staffId, canPrint }) {
     let referenceCount = unstored.at(-1)?.referenceCount ?? queue.referenceCount();
     const nextReference = () => `${terminal.letter}-${(referenceCount++ % HIGHEST_REFERENCE) + 1}`;
+    const completed = (type, data) => {
+      if (type === 'order.split' && replica.view.orders()[data.toOrderId])
+        return { ...data, intoExisting: true };
+      return type === 'order.open' || type === 'order.split' ? { ...data, reference: nextReference() } : data;
+    };
     const commands = actions.map(({ type, orderId, data = {} }) => {
       const command = { id: newId(), type, v: 1, at: serverNow(), staffId, terminalId: terminal.id, data };
       if (!orderId) return command;
@@ -33,7 +37,7 @@ export function createDispatcher({
         baseVersion: confirmed?.version ?? 0,
         canPrint,
         usesReference: !confirmed?.number && (!isOnline() || PRINTS_THE_LABEL.has(type)),
-        data: OPENS_AN_ORDER.has(type) ? { ...data, reference: nextReference() } : data,
+        data: completed(type, data),
       };
     });
     const text = JSON.stringify(commands);

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { TestBranch } from '../../testing/orders.js';
+import { refusalOf, TestBranch } from '../../testing/orders.js';
 import { sum } from '../money.js';
 
 let branch;
@@ -122,6 +122,11 @@ test.each([
   expect(branch.get().notes.map(({ command, line }) => `${command} ${line.name}`)).toContain(
     'order.split cola',
   );
+});
+
+test('lines moved to an order that is missing do not create it', () => {
+  const move = { toOrderId: 'lost', intoExisting: true, lines: [{ lineId: 'cola' }] };
+  expect(refusalOf(() => branch.run('order.split', move))).toBe('order_not_found');
 });
 
 test('an emptied order is discarded, and a late line brings it back', () => {

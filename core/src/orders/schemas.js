@@ -117,6 +117,7 @@ export const QUEUED_ORDER_COMMANDS = {
   'order.merge': z.object({ fromOrderId: field.id }),
   'order.split': z.object({
     toOrderId: field.id,
+    intoExisting: z.boolean().optional(),
     reference: field.optionalText(24),
     lines: lineParts,
     details: details.optional(),

@@ -83,7 +83,8 @@ function split(change, source, data) {
   if (new Set(parts.map(({ lineId }) => lineId)).size < parts.length) {
     refuse('id_conflict', 'A line is named twice.');
   }
-  const existing = change.find(data.toOrderId);
+  // After a restore the other order may not be back yet, and making it here would take its id.
+  const existing = data.intoExisting ? change.current(data.toOrderId) : change.find(data.toOrderId);
   const isLate = source.id !== orderId || source.lastChanges.some((stamp) => change.missed(stamp));
   if (!existing && isLate) return splitLate(change, source, data, parts);
 
