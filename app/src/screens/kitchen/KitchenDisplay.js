@@ -1,5 +1,4 @@
 import { kitchenCards, withHeldCards } from '@cloud-pos/core/orders/kitchenCards';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,16 +9,13 @@ import { loadKitchenSettings, useKitchen } from '../../stores/kitchenStore';
 import { useTill } from '../../stores/tillStore';
 import { space } from '../../styles/tokens';
 import { CookingContext, KitchenHeader } from './KitchenHeader';
-import { TicketCard } from './TicketCard';
+import { TicketGrid } from './TicketGrid';
 import { TO_MAKE_WIDTH, ToMake } from './ToMake';
 import { useNewTicketSound } from './useNewTicketSound';
 import { useScreenAwake } from './useScreenAwake';
 
 const MIN_CARD_WIDTH = 232;
 const MINUTE_MS = 60_000;
-
-const keyOf = (card) => card.key;
-const renderCard = ({ item }) => <TicketCard card={item} />;
 
 /** The cards by the server's clock. Time alone redraws them only when one of them expires. */
 function useKitchenCards() {
@@ -74,16 +70,7 @@ const Tickets = () => {
       ) : (
         <View style={isWide ? styles.beside : styles.above}>
           <View style={styles.grid}>
-            <FlashList
-              key={columns}
-              data={shownCards}
-              numColumns={columns}
-              keyExtractor={keyOf}
-              renderItem={renderCard}
-              drawDistance={60}
-              maintainVisibleContentPosition={NOT_ANCHORED}
-              contentContainerStyle={styles.cards}
-            />
+            <TicketGrid cards={shownCards} columns={columns} />
           </View>
           <ToMake cards={countedCards} inRow={!isWide} />
         </View>
@@ -103,12 +90,8 @@ const KitchenDisplay = () => {
 
 export default KitchenDisplay;
 
-// A recalled ticket returns to the front, and must not be scrolled out of view.
-const NOT_ANCHORED = { disabled: true };
-
 const styles = StyleSheet.create({
   beside: { flex: 1, flexDirection: 'row' },
   above: { flex: 1, flexDirection: 'column-reverse' },
   grid: { flex: 1 },
-  cards: { padding: space.md / 2 },
 });
