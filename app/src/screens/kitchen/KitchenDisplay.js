@@ -50,11 +50,12 @@ const Tickets = () => {
   const shownCards = useMemo(() => withHeldCards(cards, leaving), [cards, leaving]);
   // The counts follow a frame later, so that a bump does not wait for them.
   const countedCards = useDeferredValue(cards);
+  const countedCooking = useDeferredValue(cooking);
   const unblockSound = useNewTicketSound(cooking, stations);
   const columns = columnsFor(width - 2 * space.md - (isWide ? TO_MAKE_WIDTH + space.md : 0), MIN_CARD_WIDTH);
 
   const header = (
-    <CookingContext value={cooking}>
+    <CookingContext value={countedCooking}>
       <KitchenHeader unblockSound={unblockSound} />
     </CookingContext>
   );
