@@ -62,7 +62,7 @@ export class Change {
 
   create(id, header) {
     if (this.find(id)) refuse('id_conflict', `Order ${id} already exists.`);
-    const order = { ...newOrder(id, this.command, header), version: 1 };
+    const order = newOrder(id, this.command, header);
     this.drafts.set(id, order);
     return order;
   }

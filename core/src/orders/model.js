@@ -72,20 +72,43 @@ export const newOrder = (id, { at, staffId, terminalId }, header) => ({
   ticketsClearAt: null,
   createdAt: at,
   updatedAt: at,
-  version: 0,
+  version: 1,
+  // `derive` fills these in. A field that a copy gained later would give each order its own slow layout in V8.
+  subtotal: 0,
+  discountTotal: 0,
+  pointsDiscount: 0,
+  serviceCharge: 0,
+  deliveryFee: 0,
+  taxes: [],
+  taxTotal: 0,
+  total: 0,
+  rounding: 0,
+  paid: 0,
+  pendingAmount: 0,
+  refunded: 0,
+  due: 0,
+  refundDue: 0,
+  kitchenStatus: 'open',
+  status: 'open',
+  tableId: null,
+  customerId: null,
+  addressId: null,
 });
 
-export const newLine = (line, { terminalId }) => ({
-  ...line,
-  addedBy: terminalId ?? null,
-  edited: null,
-  discount: null,
-  sentAt: null,
-  kitchenStatus: 'pending',
-  bumpedAt: null,
-  voidedAt: null,
-  refundedQty: 0,
-});
+export const newLine = (line, { terminalId }) =>
+  Object.assign({}, line, {
+    addedBy: terminalId ?? null,
+    edited: null,
+    discount: null,
+    sentAt: null,
+    kitchenStatus: 'pending',
+    bumpedAt: null,
+    voidedAt: null,
+    refundedQty: 0,
+    lineDiscount: 0,
+    total: 0,
+    share: null,
+  });
 
 /** The other orders that a command on this one may reach. */
 export const linkedOrderIds = (order) => [
