@@ -1,9 +1,9 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { version } from './config.js';
 import { migrate } from './db/migrate.js';
 import { openDatabase } from './db/open.js';
@@ -20,7 +20,7 @@ import { createJobRunner } from './jobs/runner.js';
 import { withRuntime } from './runtime.js';
 import { importFromSubjects } from './subjects.js';
 
-const SECURITY_HEADERS = {
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -36,7 +36,7 @@ const SECURITY_HEADERS = {
   },
   crossOriginOpenerPolicy: false,
   crossOriginResourcePolicy: { policy: 'cross-origin' },
-};
+});
 
 const OPENAPI = {
   openapi: '3.1.0',
@@ -110,7 +110,7 @@ export async function buildServer({ config, clock = Date, logStream }) {
   try {
     await app.run(migrate);
     app.setErrorHandler(errorHandler(Object.assign({}, ...subjects.map(({ statuses }) => statuses))));
-    await app.register(helmet, SECURITY_HEADERS);
+    app.addHook('onRequest', (request, reply, next) => setSecurityHeaders(request.raw, reply.raw, next));
     // Any origin may call: requests carry a bearer token, and no cookie is ever set.
     await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
     await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });

@@ -10,10 +10,12 @@ export function currentContext() {
   return context;
 }
 
-export const withContext = (changes, work) => storage.run({ ...currentContext(), ...changes }, work);
+export const withContext = (changes, work, base = currentContext()) =>
+  storage.run({ ...base, ...changes }, work);
 
 /** A runtime is one server's `{config, clock, database, log}`. */
-export const withRuntime = (runtime, work, accountId) => storage.run({ runtime, accountId }, work);
+export const withRuntime = (runtime, work, accountId) =>
+  storage.run({ runtime, accountId, transaction: null }, work);
 
 export const runtime = () => currentContext().runtime;
 export const now = () => runtime().clock.now();

@@ -24,7 +24,9 @@ export async function appendChanges(branchId, events, alsoSet = {}) {
 
   const cursor = lastCursor - events.length + 1;
   const lines = events.map((event, index) =>
-    JSON.stringify({ ...event, cursor: cursor + index, more: index < events.length - 1 || undefined }),
+    JSON.stringify(
+      Object.assign({}, event, { cursor: cursor + index, more: index < events.length - 1 || undefined }),
+    ),
   );
   const group = { cursor, lastCursor, events: lines.join('\n') };
   await insertGroup({ branchId, ...group, createdAt: now() });

@@ -158,6 +158,43 @@ describe('transactions', () => {
       expect((await signIns().execute()).map(({ staffId }) => staffId)).toEqual(['x', 'y']);
     }));
 
+  test('of transactions that arrive together, a failing one undoes only itself', () =>
+    besideNeighbour(async () => {
+      const heard = [];
+      const add = (staffId, thenAlso) =>
+        transaction(async () => {
+          await insert(signIn(staffId));
+          afterCommit(() => heard.push(staffId));
+          if (thenAlso) await insert(signIn(thenAlso));
+          return staffId;
+        });
+      const outcomes = await Promise.allSettled([add('a'), add('b', 'x'), add('c')]);
+      expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+      expect(heard.sort()).toEqual(['a', 'c']);
+      expect((await signIns().execute()).map(({ staffId }) => staffId)).toEqual(['a', 'c', 'x']);
+    }));
+
+  test('transactions that arrive together keep their own accounts', async () => {
+    const accounts = ['together1', 'together2', 'together3'];
+    const inEach = (work) => Promise.all(accounts.map((id) => server.run(() => work(id), id)));
+    await inEach((id) => transaction(() => insert(signIn(id))));
+    expect(await inEach(() => signIns().execute())).toEqual(
+      accounts.map((staffId) => [{ staffId, signedInAt: 0 }]),
+    );
+  });
+
+  test('an answer of success is never taken back by a later transaction that loses the disk', () =>
+    besideNeighbour(async () => {
+      const diskFull = Object.assign(new Error('full'), { code: 'SQLITE_FULL' });
+      const outcomes = await Promise.allSettled([
+        transaction(() => insert(signIn('y'))),
+        transaction(() => insert(signIn('z')).then(() => Promise.reject(diskFull))),
+      ]);
+      const stored = (await signIns().execute()).map(({ staffId }) => staffId);
+      expect(outcomes[1].reason).toBe(diskFull);
+      expect(stored).toEqual(outcomes[0].status === 'fulfilled' ? ['x', 'y'] : ['x']);
+    }));
+
   test('twenty racing read-modify-writes under a lock all count', () =>
     besideNeighbour(async () => {
       const increment = async () => {

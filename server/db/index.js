@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { currentContext, runtime, withContext } from '../runtime.js';
+import { currentContext, perServer, runtime, withContext } from '../runtime.js';
+import { createCommitGroups } from './commitGroups.js';
 import { isDatabaseOutage } from './outage.js';
 import { EVERY_ACCOUNT } from './scopedCompiler.js';
 
@@ -18,25 +19,45 @@ export const inAccount = (accountId, work) => withContext({ accountId }, work);
 /** Switches account scoping off. For sign-in, for jobs that look for work, and for backups. */
 export const acrossAccounts = (work) => withContext({ accountId: EVERY_ACCOUNT }, work);
 
+const commitGroups = perServer(() => {
+  const { database } = runtime();
+  return createCommitGroups(() => database.kysely.transaction());
+});
+
+function inOwnTransaction(run, snapshot) {
+  if (!snapshot && !isPostgres()) return commitGroups()(run);
+  const builder = db().transaction();
+  return (
+    snapshot ? builder.setIsolationLevel('repeatable read').setAccessMode('read only') : builder
+  ).execute(run);
+}
+
 /**
  * Commits all of `work` or none of it. Inside another transaction it joins that one.
  * With `snapshot`, it only reads, and every query sees the same moment. Make no network call inside.
  */
 export async function transaction(work, { snapshot = false } = {}) {
   if (openTransaction()) return work();
-  const current = { isOpen: true, callbacks: [] };
-  let builder = db().transaction();
-  if (snapshot) builder = builder.setIsolationLevel('repeatable read').setAccessMode('read only');
-  const result = await builder.execute(async (handle) => {
+  const caller = currentContext();
+  const current = { isOpen: true, callbacks: [], handle: null };
+  const result = await inOwnTransaction(async (handle) => {
     current.handle = handle;
     try {
-      return await withContext({ transaction: current }, work);
+      return await withContext({ transaction: current }, work, caller);
     } finally {
       current.isOpen = false;
     }
-  });
+  }, snapshot);
   current.callbacks.forEach(runDetached);
   return result;
+}
+
+/** Like Promise.all for queries that need not wait for each other, but it lets none outlive a failure. */
+export async function together(...queries) {
+  await Promise.allSettled(queries);
+  const results = [];
+  for (const query of queries) results.push(await query);
+  return results;
 }
 
 async function runDetached(callback) {
@@ -68,8 +89,7 @@ export async function savepoint(work) {
     // The whole transaction is lost by now, and a failing rollback would hide why.
     if (isDatabaseOutage(error)) throw error;
     callbacks.length = callbackCount;
-    await run('rollback to savepoint part');
-    await run('release savepoint part');
+    await run('rollback to savepoint part').finally(() => run('release savepoint part'));
     throw error;
   }
 }

@@ -29,15 +29,18 @@ function valueFor(parameter, input) {
 
 function compiledByShape(scope) {
   const queries = perServer(() => new Map());
-  return (shape, build, input) => {
+  return async (shape, build, input) => {
     const known = queries();
     if (!known.has(shape))
       known.set(
         shape,
         inAccount(scope, () => build().compile()),
       );
-    const query = known.get(shape);
-    return db().executeQuery({ ...query, parameters: query.parameters.map((each) => valueFor(each, input)) });
+    const { sql, query, queryId, parameters: slots } = known.get(shape);
+    const parameters = slots.map((each) => valueFor(each, input));
+    const { rows, answer } = await db().executeQuery({ sql, query, queryId, parameters, isPipelined: true });
+    // Nothing waits for a write that returns no rows: if it fails, its transaction does.
+    return answer && (query.kind === 'SelectQueryNode' || query.returning) ? (await answer).rows : rows;
   };
 }
 
@@ -47,9 +50,9 @@ function compiledByShape(scope) {
  */
 export function prepared(build, { acrossAccounts = false } = {}) {
   const execute = compiledByShape(acrossAccounts ? EVERY_ACCOUNT : ACCOUNT_SLOT);
-  return async (values) => {
+  return (values) => {
     const withSlots = () => build(slotsLike(values, (input) => input));
-    return (await execute(Object.keys(values).join(), withSlots, values)).rows;
+    return execute(Object.keys(values).join(), withSlots, values);
   };
 }
 
@@ -64,7 +67,7 @@ export function preparedForRows(build) {
     for (let start = 0; start < allRows.length; start += ROWS_PER_STATEMENT) {
       const rows = allRows.slice(start, start + ROWS_PER_STATEMENT);
       const withSlots = () => build(rows.map((_, index) => slotsLike(rows[0], (input) => input[index])));
-      returned.push(...(await execute(`${rows.length} ${Object.keys(rows[0])}`, withSlots, rows)).rows);
+      returned.push(...(await execute(`${rows.length} ${Object.keys(rows[0])}`, withSlots, rows)));
     }
     return returned;
   };

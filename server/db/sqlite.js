@@ -52,6 +52,10 @@ export function sqliteDialect({ sqliteFile }, { readOnly }) {
   if (!readOnly) file.pragma('journal_mode = WAL');
   // In WAL mode the default skips the sync on commit, and a power cut would lose sales.
   file.pragma('synchronous = FULL');
+  // Savepoints keep their undo pages here.
+  file.pragma('temp_store = MEMORY');
+  // A checkpoint syncs twice, and copies a page once however many sales changed it. This is one per 16 MB.
+  file.pragma('wal_autocheckpoint = 4000');
   const options = { database: withStatementCache(file) };
   return Object.assign(new SqliteDialect(options), {
     createDriver: () => new Driver(options),

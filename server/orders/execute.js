@@ -3,7 +3,7 @@ import { applyCommand } from '@cloud-pos/core/orders/apply';
 import { isClosed, linkedOrderIds } from '@cloud-pos/core/orders/model';
 import { refuse } from '@cloud-pos/core/refusal';
 import { appendChanges } from '../changes/log.js';
-import { db, lock, transaction } from '../db/index.js';
+import { db, lock, together, transaction } from '../db/index.js';
 import { prepared } from '../db/prepared.js';
 import { loadMenu } from '../menu/load.js';
 import { perServer } from '../runtime.js';
@@ -54,9 +54,14 @@ class BranchWork {
   async load(orderIds) {
     const missing = [...new Set(orderIds)].filter((id) => typeof id === 'string' && !this.#orders.has(id));
     if (missing.length === 0) return;
-    for (const id of missing) this.#orders.set(id, undefined);
+    await this.takeRows(missing, await loadOrderRows(missing));
+  }
+
+  /** `rows` is what the database holds of `orderIds`, read under the lock. */
+  async takeRows(orderIds, rows) {
+    for (const id of orderIds) this.#orders.set(id, undefined);
     const linked = [];
-    for (const row of await loadOrderRows(missing)) {
+    for (const row of rows) {
       if (row.branchId !== this.branch.id) {
         this.#foreignIds.add(row.id);
         continue;
@@ -125,12 +130,14 @@ class BranchWork {
     return Math.max(businessDayEndMs(dueAt, this.branch), dueAt + MIN_TICKET_LIFE_MS);
   }
 
+  async #writeEffects() {
+    if (this.#effects.length === 0) return;
+    for (const writer of await effectWriters()) await writer.default(this.#effects, this);
+  }
+
   async write() {
     const orders = [...this.#changed.values()];
-    await saveOrders(orders, this.requestHashes);
-    if (this.#effects.length > 0) {
-      for (const writer of await effectWriters()) await writer.default(this.#effects, this);
-    }
+    await together(saveOrders(orders, this.requestHashes), this.#writeEffects());
     const events = [
       ...orders.map((order) => ({ type: 'order.updated', order })),
       ...this.#effects.flatMap(eventOf),
@@ -148,13 +155,15 @@ class BranchWork {
 
 /**
  * Runs `act(work)` with the branch locked, then stores the changed orders, their effects and their events
- * in the same transaction. Joins a transaction that is already open.
+ * in the same transaction. Joins a transaction that is already open. Naming `orderIds` has those orders
+ * fetched in the same trip as the lock.
  */
-export function inBranch(branchId, act) {
+export function inBranch(branchId, act, orderIds = []) {
   return transaction(async () => {
-    const [row] = await lockBranch({ branchId });
+    const [[row], orderRows] = await together(lockBranch({ branchId }), loadOrderRows(orderIds));
     if (!row) refuse('not_found', 'There is no such branch.');
     const work = new BranchWork(await loadMenu(branchId, row.menuVersion), row);
+    await work.takeRows(orderIds, orderRows);
     const result = await act(work);
     await work.write();
     return result;

@@ -42,7 +42,11 @@ export async function detailsFrom(menu, input, order) {
   if (addressId && !guestId) refuseField('addressId', 'customer_required', 'An address needs its customer.');
   const guest = (customerId || addressId) && (await customerForOrder(guestId, addressId));
   return {
-    ...{ type, vehicleNote, pickupAt, note, billRequested },
+    type,
+    vehicleNote,
+    pickupAt,
+    note,
+    billRequested,
     table: tableId && tableFrom(menu, tableId),
     customer: customerId && guest.customer,
     address: addressId && guest.address,

@@ -10,8 +10,18 @@ import { inBranch } from './execute.js';
 /** Returns `run(type, data, envelope)`, which applies a command to the order as `actor` and returns the order. */
 export const commandRunner = (work, orderId, actor) => async (type, data, envelope) => {
   const { staffId = null, terminalId = null, canPrint = false } = actor;
-  const base = { id: randomUUID(), type, v: COMMAND_VERSION, at: now(), orderId, staffId, terminalId };
-  await work.apply({ ...base, canPrint: canPrint && terminalId !== null, data, ...envelope });
+  await work.apply({
+    id: randomUUID(),
+    type,
+    v: COMMAND_VERSION,
+    at: now(),
+    orderId,
+    staffId,
+    terminalId,
+    canPrint: canPrint && terminalId !== null,
+    data,
+    ...envelope,
+  });
   return work.order(orderId);
 };
 
@@ -54,11 +64,12 @@ export async function runRequest(request, orderId, act) {
     .executeTakeFirst();
   if (!found) refuse('order_not_found', `There is no order ${orderId}.`);
   await requireBranch(request.caller, found.branchId);
-  return inBranch(found.branchId, async (work) => {
+  async function runOnce(work) {
     if (!(await isRepeat(request))) {
       const run = commandRunner(work, orderId, { ...request.caller, canPrint: request.body?.canPrint });
       await act(run, await work.order(orderId), work);
     }
     return work.order(orderId);
-  });
+  }
+  return inBranch(found.branchId, runOnce, [orderId]);
 }

@@ -35,11 +35,11 @@ function paymentRow(work, effect) {
   const { payment, order } = effect;
   const { applied, change, rounding } = payment;
   return {
-    ...movementRow(work, effect, payment, payment),
     hasOrder: Boolean(order),
     applied,
     change,
     rounding,
+    ...movementRow(work, effect, payment, payment),
   };
 }
 

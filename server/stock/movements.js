@@ -37,7 +37,7 @@ export async function recordMovements(work, movements) {
   const known = new Set(items.map(({ id }) => id));
   const rows = movements
     .filter(({ stockItemId }) => known.has(stockItemId))
-    .map((movement) => ({ ...movement, branchId }));
+    .map((movement) => ({ branchId, ...movement }));
   await insertMovements(rows);
   work.announce(stockEvent(items));
 }
