@@ -1,4 +1,4 @@
-import { isLive } from '@cloud-pos/core/orders/views';
+import { forgettableOrders } from '@cloud-pos/core/orders/views';
 import { factsChangedBy, NO_FACTS, withSoldOut } from './facts.js';
 import { reuseEqualParts } from './reuse.js';
 import { createView } from './view.js';
@@ -6,6 +6,7 @@ import { createWaitingList } from './waiting.js';
 
 const SAVE_DELAY_MS = 300;
 const SAVE_RETRY_MS = 10_000;
+const SWEEP_EVERY_ORDERS = 25;
 const PRUNE_EVERY_MS = 3_600_000;
 
 /** A terminal's copy of its branch: what the server said, what is waiting, and the two combined. */
@@ -15,6 +16,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
   let facts = NO_FACTS;
   let soldOut = facts.soldOut;
   let soldOutCommands = [];
+  let sweptToCount = 0;
 
   // Null asks for a full copy. An order that is swept meanwhile must still replace its older saved state.
   let unsavedOrders = new Map();
@@ -75,6 +77,12 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
     overlaySoldOut(soldOutCommands.filter((command) => !dropped.has(command)));
   }
 
+  function sweep() {
+    // By the server's clock, so that a device set to next year forgets nothing.
+    view.forget(forgettableOrders(view.confirmedOrders(), facts.heardAt));
+    sweptToCount = view.confirmedCount();
+  }
+
   function restart(orders, earlier) {
     waiting.removeThrough(facts.appliedSeq);
     waiting.prepend(view.reset(orders, earlier, waiting.steps()));
@@ -85,6 +93,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
     view,
     waiting,
     learn,
+    sweep,
     facts: () => facts,
     soldOut: () => soldOut,
 
@@ -95,7 +104,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
       const commands = await queue.open(facts.appliedSeq);
       if (facts.resendThroughSeq > facts.appliedSeq) await receipts.stamp(commands);
       restart(cached?.orders ?? [], commands);
-      view.sweep((order) => isLive(order, facts.heardAt));
+      sweep();
     },
 
     async close() {
@@ -133,6 +142,7 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
       const orders = fresh.filter(({ type }) => type === 'order.updated').map(({ order }) => order);
       for (const order of orders) unsavedOrders?.set(order.id, order);
       drop(waiting.removeThrough(facts.appliedSeq), orders);
+      if (view.confirmedCount() >= sweptToCount + SWEEP_EVERY_ORDERS) sweep();
       return fresh;
     },
 
@@ -148,8 +158,5 @@ export function createReplica({ terminalId, queue, receipts, journal, clock, onE
       unsavedOrders = null;
       restart(snapshot.orders, lost);
     },
-
-    // By the server's clock, so that a device set to next year forgets nothing.
-    sweep: () => view.sweep((order) => isLive(order, facts.heardAt)),
   };
 }

@@ -103,3 +103,16 @@ test('an order that ends and is swept before the next save does not come back op
   await replica.close();
   expect(Object.keys((await openReplica(stores)).view.orders())).toEqual([]);
 });
+
+test('a rush leaves a terminal with its open orders and only the latest finished ones', async () => {
+  const replica = await openReplica();
+  await adopt(replica, [serverOrder('open')]);
+  for (let count = 1; count <= 500; count += 1) {
+    const id = `done${count}`;
+    const emptying = { ...command('line.remove', id, { lineIds: [`${id}-first`] }), at: count };
+    replica.receive([updated(count, serverOrder(id, emptying))]);
+  }
+  const kept = Object.keys(replica.view.orders());
+  expect(kept).toEqual(expect.arrayContaining(['open', 'done401', 'done500']));
+  expect(kept.length).toBeLessThan(130);
+});

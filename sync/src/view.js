@@ -95,6 +95,7 @@ export function createView() {
   return {
     orders: () => shown,
     confirmedOrder: (id) => confirmed.get(id),
+    confirmedCount: () => confirmed.size,
     confirmedOrders: () => [...confirmed.values()],
 
     /** Shows all the commands, or throws and shows none. */
@@ -126,9 +127,9 @@ export function createView() {
       return steps;
     },
 
-    /** Forgets the orders that fail `keep` and have nothing waiting. */
-    sweep(keep) {
-      const ids = [...confirmed.keys()].filter((id) => !stepsByOrder.has(id) && !keep(confirmed.get(id)));
+    /** Forgets those of `orders` that have nothing waiting. */
+    forget(orders) {
+      const ids = orders.map(({ id }) => id).filter((id) => !stepsByOrder.has(id));
       for (const id of ids) confirmed.delete(id);
       show(ids, () => undefined);
     },

@@ -1,31 +1,42 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import usePressEvents from 'react-native-web/dist/modules/usePressEvents';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useBoxStyle } from './PlainView.web';
+import { createPressGesture } from './pressGesture.web';
 
-/** react-native-web's Pressable, which also redraws on every hover, focus and blur. No control here looks at those. */
-export const PlainPressable = ({ delayPressIn, disabled, onPress, onLongPress, style, ...props }) => {
-  const host = useRef(null);
+/** A bare button. react-native-web's Pressable costs several times as much to draw, and waits for the click. */
+export const PlainPressable = ({
+  accessibilityHint: _hint,
+  disabled,
+  onPress,
+  onLongPress,
+  style,
+  testID,
+  ...props
+}) => {
   const [pressed, setPressed] = useState(false);
-  const handlers = usePressEvents(host, {
-    delayPressStart: delayPressIn,
-    disabled,
-    onPress,
-    onLongPress,
-    onPressChange: setPressed,
+  const callbacks = useRef(null);
+  useLayoutEffect(() => {
+    callbacks.current = { onPress, onLongPress };
   });
+  const [{ handlers, release }] = useState(() => createPressGesture(() => callbacks.current, setPressed));
+  // A button that is disabled, hidden or removed under the finger hears nothing more of it.
+  useEffect(() => release, [release, disabled]);
+  const [className, inline] = useBoxStyle([!disabled && styles.enabled, style({ pressed })]);
   return (
-    <View
+    <button
+      type="button"
       tabIndex={disabled ? -1 : 0}
+      disabled={disabled}
+      aria-disabled={disabled || undefined}
+      data-testid={testID}
+      className={className}
+      style={inline}
       {...props}
-      {...handlers}
-      ref={host}
-      aria-disabled={disabled}
-      style={[disabled ? styles.disabled : styles.enabled, style({ pressed })]}
+      {...(!disabled && handlers)}
     />
   );
 };
 
 const styles = StyleSheet.create({
   enabled: { cursor: 'pointer', touchAction: 'manipulation' },
-  disabled: { pointerEvents: 'box-none' },
 });

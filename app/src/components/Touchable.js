@@ -16,7 +16,6 @@ export const Touchable = ({ role = 'button', label, selected, onPress, style, pr
     role={role}
     aria-label={label}
     {...(selected !== undefined && { [STATE_BY_ROLE[role] ?? TOGGLED]: selected })}
-    delayPressIn={0}
     onPress={() => {
       haptics.tap();
       onPress?.();

@@ -3,14 +3,21 @@ import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
 
 function describe(language, direction) {
-  const fixedTexts = {};
-  const translate = (key, values) => i18next.t(key, { lng: language, ...values });
+  const templates = {};
+  // Finding a string costs i18next far more than filling it in. Only a plural depends on its values.
+  function t(key, values) {
+    if (values?.count !== undefined || values?.defaultValue !== undefined) {
+      return i18next.t(key, { lng: language, ...values });
+    }
+    const template = (templates[key] ??= i18next.t(key, { lng: language, skipInterpolation: true }));
+    return values ? i18next.services.interpolator.interpolate(template, values, language, {}) : template;
+  }
   return {
     language,
     direction,
     isRtl: direction === 'rtl',
     nameOf: (record) => localName(record, language),
-    t: (key, values) => (values ? translate(key, values) : (fixedTexts[key] ??= translate(key))),
+    t,
   };
 }
 const LANGUAGES = { en: describe('en', 'ltr'), ar: describe('ar', 'rtl') };

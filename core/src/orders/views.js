@@ -13,6 +13,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 /** Long enough to recall a bump or print a receipt. */
 const AFTERGLOW_MS = 15 * MINUTE_MS;
+const MAX_IN_AFTERGLOW = 100;
 export const FOREVER_MS = Number.MAX_SAFE_INTEGER;
 
 /** What staff call the order: "#42", or the terminal's reference if that went to the kitchen or the guest. */
@@ -49,15 +50,20 @@ export const needsKitchen = ({ status, lines }) => status === 'cancelled' || !li
 export const ticketsClearAtMs = (order) =>
   isClosed(order) ? (order.ticketsClearAt ?? (order.paidAt ?? order.voidedAt) + 24 * HOUR_MS) : FOREVER_MS;
 
+const inKitchenUntilMs = (order) => (screenTickets(order).some(needsKitchen) ? ticketsClearAtMs(order) : 0);
+
 /** Until when terminals need the order: for the board, the kitchen, or a last look. */
 export const liveUntilMs = (order) =>
-  Math.max(
-    onBoardUntilMs(order),
-    screenTickets(order).some(needsKitchen) ? ticketsClearAtMs(order) : 0,
-    order.updatedAt + AFTERGLOW_MS,
-  );
+  Math.max(onBoardUntilMs(order), inKitchenUntilMs(order), order.updatedAt + AFTERGLOW_MS);
 
 export const isLive = (order, nowMs) => nowMs < liveUntilMs(order);
+
+/** Those of `orders` that a terminal can forget. However busy the branch, only the latest get their last look. */
+export const forgettableOrders = (orders, nowMs) =>
+  orders
+    .filter((order) => !isOnBoard(order, nowMs) && nowMs >= inKitchenUntilMs(order))
+    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .filter((order, index) => index >= MAX_IN_AFTERGLOW || !isLive(order, nowMs));
 
 /** Table id -> its unpaid orders, oldest first. */
 export function ordersByTable(orders) {

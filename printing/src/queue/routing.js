@@ -31,26 +31,20 @@ function linesToPrint(order, ticket) {
     .flatMap((line) => (wantedQty(line) ? { ...line, qty: wantedQty(line) } : []));
 }
 
-const partsByOrder = new WeakMap();
-
-function partsOf(order) {
-  if (!partsByOrder.has(order)) {
-    const parts = order.tickets
-      .filter((ticket) => ticket.printedAt === null)
-      .map((ticket) => ({ order, ticket, lines: linesToPrint(order, ticket) }));
-    partsByOrder.set(order, parts);
-  }
-  return partsByOrder.get(order);
-}
+const partsOf = (order) =>
+  order.tickets
+    .filter((ticket) => ticket.printedAt === null)
+    .map((ticket) => ({ order, ticket, lines: linesToPrint(order, ticket) }));
 
 /**
  * The tickets not reported as printed, oldest first. Each is a list of `{order, ticket, lines}`,
- * since a split leaves parts of one ticket on several orders.
+ * since a split leaves parts of one ticket on several orders. `partsByOrder` remembers each order's parts.
  */
-export function unprintedTickets(orders) {
+export function unprintedTickets(orders, partsByOrder = new WeakMap()) {
   const byId = new Map();
   for (const order of Object.values(orders)) {
-    for (const part of partsOf(order)) {
+    if (!partsByOrder.has(order)) partsByOrder.set(order, partsOf(order));
+    for (const part of partsByOrder.get(order)) {
       if (byId.has(part.ticket.id)) byId.get(part.ticket.id).push(part);
       else byId.set(part.ticket.id, [part]);
     }

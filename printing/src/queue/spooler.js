@@ -7,6 +7,8 @@ const ASK_AGAIN_MS = 3000;
 /** How long a paper-only ticket may wait for a terminal to claim it before staff are told. */
 const CLAIM_GRACE_MS = 10_000;
 
+const NO_PARTS = [];
+
 const commandIdOf = (ticket) => ticket.id.slice(0, ticket.id.lastIndexOf('-'));
 const labelsKey = (ticket) => `labels:${ticket.id}`;
 const printedKey = (ticketId) => `printed:${ticketId}`;
@@ -25,6 +27,9 @@ export function createSpooler(options) {
   let retryTimer = null;
   let askedAt = new Map();
   let stopped = false;
+  // An order that needs nothing has no parts here, so that a day's orders are not gone through on each tap.
+  let partsByOrder = new WeakMap();
+  let lookedWith = [];
 
   // The job stays in memory, and says so itself when it cannot be stored.
   const enqueue = (printers, documents, since, key) =>
@@ -47,6 +52,9 @@ export function createSpooler(options) {
     clearTimeout(retryTimer);
     const { menu, orders, pending, unstored, connection } = till();
     if (!menu) return;
+    const conditions = [menu, connection, canPrint()];
+    if (conditions.some((each, index) => each !== lookedWith[index])) partsByOrder = new WeakMap();
+    lookedWith = conditions;
     const unstoredIds = new Set(unstored.map(({ id }) => id));
     const pendingIds = new Set(pending.map(({ id }) => id));
     const stillAsking = new Map();
@@ -61,13 +69,16 @@ export function createSpooler(options) {
       if (isDue) request(order.id, ticket.id).catch(() => {});
     }
 
-    for (const allParts of unprintedTickets(orders)) {
+    /** Does what the ticket needs now. Returns whether it may need more without its order changing. */
+    function attend(allParts) {
       const { ticket } = allParts[0];
-      if (unstoredIds.has(commandIdOf(ticket))) continue;
-      if (queue.knows(printedKey(ticket.id))) ask(report, 'report', allParts[0]);
+      if (unstoredIds.has(commandIdOf(ticket))) return true;
+      const isOnPaper = queue.knows(printedKey(ticket.id));
+      if (isOnPaper) ask(report, 'report', allParts[0]);
       const parts = allParts.filter((part) => part.lines.length > 0);
       const isMine = ticket.printBy === terminalId;
-      if (parts.length === 0 || queue.knows(ticket.id) || !(isMine || ticket.printBy === null)) continue;
+      if (parts.length === 0 || queue.knows(ticket.id) || !(isMine || ticket.printBy === null))
+        return isOnPaper;
 
       const kitchenPrinters = kitchenPrintersFor(menu.printers, parts[0]);
       const labelPrinters = labelPrintersFor(menu.printers, parts[0]);
@@ -78,19 +89,27 @@ export function createSpooler(options) {
       }
       if (isMine && kitchenPrinters.length) {
         enqueue(kitchenPrinters, ticketDocuments(parts), ticket.sentAt, ticket.id);
-        continue;
+        return true;
       }
       const hasPrinter = kitchenPrinters.length + labelPrinters.length > 0;
-      if (!isMine && hasPrinter && isOnServer && connection === 'online' && canPrint())
-        ask(claimIfConnected, 'claim', parts[0]);
+      const wantsClaim = !isMine && hasPrinter && isOnServer && connection === 'online' && canPrint();
+      if (wantsClaim) ask(claimIfConnected, 'claim', parts[0]);
 
       const strand = (cause) => stranded.push({ order: parts[0].order, ticket, parts, cause });
+      const needsPaper = parts[0].lines.some((line) => line.output === 'paper');
       if (!isOnServer && connection === 'offline') strand('offline');
-      else if (parts[0].lines.some((line) => line.output === 'paper')) {
+      else if (needsPaper) {
         if (isMine || now() - ticket.sentAt >= CLAIM_GRACE_MS) strand('no_printer');
         else waitsForClaim = true;
       }
+      return isOnPaper || wantsClaim || needsPaper || !isOnServer;
     }
+
+    const tickets = unprintedTickets(orders, partsByOrder);
+    const busyOrders = new Set(tickets.filter(attend).flatMap((parts) => parts.map(({ order }) => order)));
+    // The parts of a split ticket are only understood together.
+    for (const { order } of tickets.filter((parts) => parts.length > 1).flat()) busyOrders.add(order);
+    for (const { order } of tickets.flat()) if (!busyOrders.has(order)) partsByOrder.set(order, NO_PARTS);
     askedAt = stillAsking;
     if (waitsForClaim || stillAsking.size > 0) retryTimer = setTimeout(nudge, ASK_AGAIN_MS);
     onStranded(stranded);
@@ -108,6 +127,7 @@ export function createSpooler(options) {
     notePrinted({ document }) {
       if (document.kind !== 'ticket') return;
       enqueue([], [], now(), printedKey(document.ticket.id));
+      lookedWith = [];
       nudge();
     },
 

@@ -4,8 +4,9 @@ import { Text, Touchable } from '../../components';
 import { orderName } from '../../components/orders/orderText';
 import { absorbDoubleTap } from '../../components/orders/TapShield';
 import { useLanguage } from '../../hooks/useLanguage';
-import { dispatch, dispatchAll } from '../../services/till';
+import { dispatch } from '../../services/till';
 import { showError, showToast } from '../../services/toasts';
+import { recallLines } from '../../stores/kitchenStore';
 import { colors, radius, sizes, space } from '../../styles/tokens';
 
 const STEPS = {
@@ -20,25 +21,12 @@ const linesFor = (order, step) =>
 export const nextStep = (order) =>
   order.voidedAt === null ? Object.keys(STEPS).find((step) => linesFor(order, step).length > 0) : undefined;
 
-const recall = (orderId, lines) =>
-  dispatchAll(
-    [...new Set(lines.map((line) => line.kitchenStatus))].map((status) => ({
-      type: 'kitchen.bump',
-      orderId,
-      data: {
-        status,
-        recall: true,
-        lineIds: lines.filter((line) => line.kitchenStatus === status).map(({ id }) => id),
-      },
-    })),
-  ).catch(showError);
-
 export const ProgressButton = ({ order, step, style }) => {
   const { t } = useLanguage();
   const name = orderName(order, t);
   const advance = () => {
     const lines = linesFor(order, step);
-    const undo = { label: t('board.undo'), onPress: () => recall(order.id, lines) };
+    const undo = { label: t('board.undo'), onPress: () => recallLines(order.id, lines) };
     absorbDoubleTap();
     dispatch(STEPS[step].type, order.id, { ...STEPS[step].data, lineIds: lines.map(({ id }) => id) }).then(
       () => showToast(t(`board.${step}.done`, { order: name }), { action: undo, durationMs: 4000 }),

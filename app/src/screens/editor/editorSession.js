@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { absorbDoubleTap } from '../../components/orders/TapShield';
+import { useSteadySelector } from '../../hooks/useSteadySelector';
 import { newId } from '../../services/ids';
 import { useTill } from '../../stores/tillStore';
 
@@ -42,7 +42,7 @@ export const useEditorState = (select) => useStore(useEditor().store, select);
 /** Redraws only when `select(order, till)` changes, field by field. The order is undefined for a draft. */
 export function useEditedOrder(select) {
   const { orderId } = useEditor();
-  return useTill(useShallow((till) => select(till.orders[orderId], till)));
+  return useTill(useSteadySelector((till) => select(till.orders[orderId], till)));
 }
 
 /** The same, with the draft standing in for an order that has no items yet. */

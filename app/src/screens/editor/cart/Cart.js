@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components';
 import { OrderTotals } from '../../../components/orders/OrderTotals';
@@ -10,25 +10,19 @@ import { CartBar } from './CartBar';
 import { CartLine } from './CartLine';
 import { CartNotices } from './CartNotices';
 import { PayButtons, SendButton } from './OrderButtons';
+import { useShowNewest } from './useShowNewest';
 
-const FAR_END = { y: 1e6, animated: false };
 const NO_TOTALS = { subtotal: 0, discountTotal: 0, pointsDiscount: 0, taxes: [], total: 0 };
 
 const CartLines = () => {
   const { t } = useLanguage();
   const lineIds = useEditedOrder((order) => order?.lines.map(({ id }) => id) ?? []);
-  const scroller = useRef(null);
-  const shownCount = useRef(0);
-  const showNewLine = () => {
-    if (lineIds.length > shownCount.current) scroller.current?.scrollTo(FAR_END);
-    shownCount.current = lineIds.length;
-  };
+  const scrolling = useShowNewest(lineIds.length);
   return (
     <ScrollView
-      ref={scroller}
+      {...scrolling}
       testID="cart-lines"
       contentContainerStyle={lineIds.length === 0 && styles.empty}
-      onContentSizeChange={showNewLine}
     >
       {lineIds.map((lineId) => (
         <CartLine key={lineId} lineId={lineId} />

@@ -1,14 +1,14 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Header, Touchable } from '../../../components';
 import { joinParts, orderName, typeDetail } from '../../../components/orders/orderText';
 import PrintQueueMark from '../../../components/printing/PrintQueueMark';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { sizes } from '../../../styles/tokens';
 import { useEditor, useOrderDetails } from '../editorSession';
 
 const TypeButton = memo(() => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const editor = useEditor();
   const type = t(`common.orderType.${useOrderDetails((details) => details.type)}`);
   return (
@@ -23,7 +23,7 @@ const TypeButton = memo(() => {
 });
 
 export const EditorHeader = ({ children }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { navigation } = useEditor();
   const title = useOrderDetails((details, till) => {
     // Online, the day's number follows within a moment, and the reference would only flash by.
