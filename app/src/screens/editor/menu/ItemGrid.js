@@ -9,6 +9,8 @@ import { space } from '../../../styles/tokens';
 import { ItemCard } from './ItemCard';
 
 const TONES = ['warning', 'error', 'success', 'info', 'accent'];
+// The list would otherwise find its first screenful in several passes, laying the page out after each.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 6 };
 const KEEP_OFFSET = { disabled: true };
 
 const inRows = (items, columns) =>
@@ -68,6 +70,7 @@ export const ItemGrid = memo(({ items, categories, width, listKey }) => {
       data={rows}
       renderItem={drawRow}
       drawDistance={60}
+      overrideProps={FIRST_SCREENFUL}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={KEEP_OFFSET}
