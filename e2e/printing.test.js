@@ -6,6 +6,7 @@ import { dotsApart, lastTicket } from '@cloud-pos/printing/testing/documents';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startStandInPrinter } from '../stand-ins/printer/printer.js';
 import { leaveEditor, payExactCash, ringItem, sendOrder, startOrder, voidOrder } from './support/ordering.js';
+import { chooseMethod, placeOrder, startPaying, take, typeAmount } from './support/paying.js';
 import {
   addPrinter,
   openPrinterSettings,
@@ -100,6 +101,20 @@ test('acceptance 12: in Arabic the layout is right to left, and the receipt show
   expect(nameColumns.length).toBeGreaterThan(0);
   expect(Math.min(...nameColumns)).toBeGreaterThan(expected.width / 2);
   expect(counter).toMatchObject({ drawerKicks: 1, strayCommands: 0 });
+});
+
+test('cash on the payment screen opens the drawer, and a card does not', async () => {
+  const { shop, till, counter } = await openShop('counter');
+  await startPaying(till, await placeOrder(shop, [[shop.items.burger]]));
+  await chooseMethod(till, 'cardTerminal');
+  await typeAmount(till, '1');
+  await till.field('payment.reference').fill('SLIP 7');
+  await take(till, 'cardTerminal', '1.000');
+  await chooseMethod(till, 'cash');
+  await take(till, 'cash', '1.000');
+  await till.button('payment.receipt.print').click();
+  await printed(counter, 1);
+  expect(counter.drawerKicks).toBe(1);
 });
 
 test('with no printer, a receipt goes to the print dialog', async () => {

@@ -73,7 +73,8 @@ export function createEngine(options) {
     serverNow,
     isOnline,
     onStored(stored) {
-      exchange.run();
+      // The screen says that it is stored before the request is put together.
+      clock.setTimeout(exchange.run, 0);
       onChange();
       stored.forEach((entry) => tell(options.onStored, entry));
     },

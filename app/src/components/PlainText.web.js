@@ -36,10 +36,10 @@ export const PlainText = (props) => {
 };
 
 const styles = StyleSheet.create({
-  // The suffix makes it a rule that every other style overrides.
+  // The suffix makes it a rule that every other style overrides. It is not positioned, which would give each
+  // label a layer to paint and hit-test, so a backdrop behind text needs a negative zIndex.
   text$raw: {
     display: 'inline',
-    position: 'relative',
     boxSizing: 'border-box',
     borderWidth: 0,
     borderStyle: 'solid',

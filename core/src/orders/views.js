@@ -13,7 +13,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 /** Long enough to recall a bump or print a receipt. */
 const AFTERGLOW_MS = 15 * MINUTE_MS;
-const MAX_IN_AFTERGLOW = 100;
+const MAX_IN_AFTERGLOW = 50;
 export const FOREVER_MS = Number.MAX_SAFE_INTEGER;
 
 /** What staff call the order: "#42", or the terminal's reference if that went to the kitchen or the guest. */

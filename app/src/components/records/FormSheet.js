@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { confirm } from '../../services/confirm';
+import { closeOrKeepTyping } from '../../services/confirm';
 import { Button } from '../Button';
 import { submitWith, useZodForm } from '../form';
 import { Sheet } from '../Sheet';
@@ -41,16 +41,7 @@ export const FormSheet = ({
     onClose();
   });
 
-  const leave = async () => {
-    if (isSubmitting) return;
-    const question = {
-      title: t('records.discard.title'),
-      message: t('records.discard.message'),
-      confirmLabel: t('records.discard.confirm'),
-      destructive: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
-  };
+  const leave = () => isSubmitting || closeOrKeepTyping(isDirty, onClose);
 
   const footer = (
     <>

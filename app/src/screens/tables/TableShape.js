@@ -38,7 +38,7 @@ export const TableShape = memo(({ seats, status, label }) => {
       width="100%"
       height="100%"
       viewBox="0 0 100 100"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
       <Path d={seatsPath(seats)} stroke={colors[look.seat]} strokeWidth={6} strokeLinecap="round" />
       <Rect
@@ -53,4 +53,8 @@ export const TableShape = memo(({ seats, status, label }) => {
       />
     </Svg>
   );
+});
+
+const styles = StyleSheet.create({
+  backdrop: { zIndex: -1 },
 });

@@ -10,6 +10,7 @@ import { submitWith, useZodForm } from '../../../components/form';
 import { TapShield } from '../../../components/orders/TapShield';
 import { useSingleFlight } from '../../../components/orders/useSingleFlight';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { closeOrKeepTyping } from '../../../services/confirm';
 import { useTill } from '../../../stores/tillStore';
 import { space } from '../../../styles/tokens';
 import { markSoldOut, ring } from '../editorActions';
@@ -26,7 +27,7 @@ export const ItemSheet = ({ itemId, onClose }) => {
   const [menu] = useState(useTill.getState().menu);
   const isSoldOut = useTill((till) => Boolean(till.soldOut[itemId]));
   const form = useZodForm(itemSchema, { qty: 1, modifierIds: [], note: null });
-  const { qty, modifierIds } = useWatch({ control: form.control });
+  const { qty, modifierIds, note } = useWatch({ control: form.control });
   const [add] = useSingleFlight(
     submitWith(form, async (values) => {
       await ring(editor, { itemId, ...values });
@@ -74,7 +75,7 @@ export const ItemSheet = ({ itemId, onClose }) => {
       title={nameOf(item)}
       subtitle={`${formatAmount(item.price, currency)} ${currency}`}
       footer={footer}
-      onClose={onClose}
+      onClose={() => closeOrKeepTyping(note, onClose)}
     >
       {isSoldOut && <Notice tone="warning" message={t('editor.soldOut.notice')} />}
       <ModifierFields control={form.control} groups={groups} currency={currency} />

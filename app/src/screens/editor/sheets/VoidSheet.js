@@ -8,6 +8,7 @@ import { submitWith, SwitchField, TextField, useZodForm } from '../../../compone
 import { orderName } from '../../../components/orders/orderText';
 import { useSingleFlight } from '../../../components/orders/useSingleFlight';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { closeOrKeepTyping } from '../../../services/confirm';
 import { newId } from '../../../services/ids';
 import { requestVoid } from '../../../services/orders';
 import { showToast } from '../../../services/toasts';
@@ -30,6 +31,8 @@ export const VoidSheet = ({ lineId, onClose }) => {
   const form = useZodForm(voidSchema(lineQty), { qty: lineQty, reason: '', made: false });
   const { control } = form;
   const typedReason = useWatch({ control, name: 'reason' });
+  const usualReasons = USUAL_REASONS.map((key) => t(`editor.void.reasons.${key}`));
+  const leave = () => closeOrKeepTyping(typedReason && !usualReasons.includes(typedReason), onClose);
 
   const [submit, isVoiding] = useSingleFlight(
     submitWith(form, async ({ qty, ...body }) => {
@@ -41,7 +44,7 @@ export const VoidSheet = ({ lineId, onClose }) => {
 
   const footer = (
     <>
-      <Button variant="outline" label={t('common.back')} onPress={onClose} />
+      <Button variant="outline" label={t('common.back')} onPress={leave} />
       <Button
         variant="danger"
         label={t(line ? 'editor.void.line' : 'editor.void.order')}
@@ -52,11 +55,11 @@ export const VoidSheet = ({ lineId, onClose }) => {
   );
   const subtitle = `${formatAmount((line ?? order).total, order.currency)} ${order.currency}`;
   return (
-    <Sheet title={t('editor.void.title', { name })} subtitle={subtitle} footer={footer} onClose={onClose}>
+    <Sheet title={t('editor.void.title', { name })} subtitle={subtitle} footer={footer} onClose={leave}>
       {line?.qty > 1 && <QuantityField control={control} name={name} max={line.qty} />}
       <TextField control={control} name="reason" label={t('editor.void.reason')} />
       <Row wrap>
-        {USUAL_REASONS.map((key) => t(`editor.void.reasons.${key}`)).map((reason) => (
+        {usualReasons.map((reason) => (
           <Pill
             key={reason}
             label={reason}
