@@ -5,7 +5,7 @@ import { newId } from '../../services/ids';
 import { showError, showToast } from '../../services/toasts';
 import { Button } from '../Button';
 import { FormSheet } from './FormSheet';
-import { changeRecord } from './useRecords';
+import { changeRecord, deleteRecord } from './useRecords';
 
 const same = (value) => value;
 
@@ -20,7 +20,7 @@ const DeleteButton = ({ path, name, words, onDeleted }) => {
     if (!(await confirm({ title, message, confirmLabel: label, destructive: true }))) return;
     setBusy(true);
     try {
-      await changeRecord('delete', path);
+      await deleteRecord(path);
       onDeleted();
     } catch (error) {
       showError(error);

@@ -63,3 +63,10 @@ export async function changeRecord(method, path, body) {
   refreshRecords();
   return data;
 }
+
+/** The same for deleting. Whatever still shows the record is about to close, and must not ask for it again. */
+export async function deleteRecord(path) {
+  await api.delete(path);
+  const isAboutAnother = ({ queryKey }) => !String(queryKey[2]).includes(path);
+  queryClient.invalidateQueries({ queryKey: ['records'], predicate: isAboutAnother });
+}
